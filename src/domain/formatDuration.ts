@@ -1,0 +1,14 @@
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Formats as m:ss, or h:mm:ss from one hour, truncating fractions. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.floor(Math.max(0, durationMs) / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padTwoDigits(totalSeconds % 60);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

@@ -1,0 +1,3 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_MEDIA_BYTES = 4 * 1024 ** 3;
+export const MAX_MEDIA_DURATION_MS = 2 * 60 * 60 * 1000;

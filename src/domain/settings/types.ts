@@ -1,0 +1,25 @@
+export type ThemeId = 'daylight' | 'blackBox' | 'pointe' | 'cypher' | 'milonga';
+export type HandsFreeMode = 'off' | 'voice' | 'gesture';
+
+export interface Settings {
+  themeId: ThemeId;
+  healthEnabled: boolean;
+  handsFree: HandsFreeMode;
+  /** Output latency of the speaker, in wall-clock time. */
+  speakerDelayMs: number;
+  clickEnabled: boolean;
+  countInEnabled: boolean;
+  maxHeartRate: number;
+  dancerName: string;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  themeId: 'daylight',
+  healthEnabled: false,
+  handsFree: 'off',
+  speakerDelayMs: 0,
+  clickEnabled: false,
+  countInEnabled: false,
+  maxHeartRate: 190,
+  dancerName: '',
+};
