@@ -1,0 +1,24 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  isPlanActive,
+  NO_SUBSCRIPTION,
+  type Entitlement,
+} from '../../domain/plan/entitlement';
+
+const initialState: Entitlement = NO_SUBSCRIPTION;
+
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState,
+  reducers: {
+    /** Dispatched only with an answer from the billing service. */
+    cacheEntitlement: (_previous, {payload}: PayloadAction<Entitlement>) =>
+      payload,
+  },
+  selectors: {
+    selectIsPro: entitlement => isPlanActive(entitlement, Date.now()),
+  },
+});
+
+export const {cacheEntitlement} = entitlementSlice.actions;
+export const {selectIsPro} = entitlementSlice.selectors;
