@@ -4,4 +4,6 @@ export interface KeyValueStore {
   /** Atomic: writes every entry or none. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
+  /** Switches permanently to an empty database. The old one stays on disk. */
+  replaceDatabase(): Promise<void>;
 }

@@ -1,0 +1,87 @@
+import type {Services} from '../../services';
+import type {KeyValueStore} from '../../services/keyValueStore';
+import {writeFileAtomically} from '../media/staging';
+import type {RootState} from '../rootReducer';
+import {readLibrary, type ReadResult} from './readLibrary';
+import {mergeSnapshot, repairReferences} from './repairState';
+import {
+  findRestorableSnapshot,
+  listSnapshotFiles,
+  type Snapshot,
+} from './snapshots';
+import {writeLibrary} from './writeLibrary';
+
+export const DAMAGED_DIRECTORY = 'damaged';
+export const RECOVERY_READ_TIMEOUT_MS = 15_000;
+
+/** Resolves to null when the read fails or times out. */
+function readWithTimeout(
+  keyValueStore: KeyValueStore,
+): Promise<ReadResult | null> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => resolve(null), RECOVERY_READ_TIMEOUT_MS);
+    readLibrary(keyValueStore)
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+function getRecoveredState(
+  stored: ReadResult | null,
+  snapshot: Snapshot | undefined,
+): RootState {
+  if (stored && stored.status !== 'newerVersion') {
+    return snapshot ? mergeSnapshot(stored, snapshot.state) : stored.state;
+  }
+  if (!snapshot) {
+    throw new Error('Recovery requires readable records or a valid snapshot');
+  }
+  return snapshot.state;
+}
+
+async function archiveStoredData(
+  services: Services,
+  stored: ReadResult | null,
+): Promise<void> {
+  if (stored) {
+    const path = `${DAMAGED_DIRECTORY}/library-${services.createId()}.json`;
+    const json = JSON.stringify(stored.entries);
+    await writeFileAtomically(services, path, json, 'utf8');
+  } else {
+    await services.keyValueStore.replaceDatabase();
+  }
+}
+
+/** Keeps the unusable snapshots after `revision` from being rotated out. */
+async function archiveSnapshotsAfter(
+  {files, createId}: Services,
+  revision: number,
+): Promise<void> {
+  for (const file of await listSnapshotFiles(files)) {
+    if (file.revision > revision) {
+      const targetPath = `${DAMAGED_DIRECTORY}/snapshot-${createId()}.json`;
+      await files.moveFile(file.path, targetPath);
+    }
+  }
+}
+
+/**
+ * Rebuilds a library that failed to open from its readable records and the
+ * newest valid snapshot, after archiving the original. Call `openLibrary` next.
+ */
+export async function recoverLibrary(services: Services): Promise<void> {
+  const {files, keyValueStore} = services;
+  const stored = await readWithTimeout(keyValueStore);
+  if (stored?.status === 'valid') {
+    return;
+  }
+  const snapshot = await findRestorableSnapshot(files);
+  const state = await repairReferences(
+    files,
+    getRecoveredState(stored, snapshot),
+  );
+  const snapshotRevision = snapshot?.revision ?? 0;
+  await archiveStoredData(services, stored);
+  await archiveSnapshotsAfter(services, snapshotRevision);
+  await writeLibrary(keyValueStore, state, snapshotRevision + 1);
+}

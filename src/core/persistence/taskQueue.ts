@@ -1,0 +1,15 @@
+import noop from 'lodash/noop';
+
+export type EnqueueTask = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. A rejection affects only its caller. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(noop);
+    return result;
+  };
+}

@@ -1,0 +1,103 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  getFSInfo,
+  mkdir,
+  moveFile,
+  readDir,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {getFreeDiskStorage} from 'react-native-device-info';
+import type {FileService} from '../files';
+
+const FILE_SCHEME = 'file://';
+
+/** The file system path of `path`, for native libraries that take no URI. */
+export function getAbsolutePath(path: string): string {
+  const segments = path.split('/');
+  if (segments.some(segment => ['', '.', '..'].includes(segment))) {
+    throw new Error(`path must be relative and normalized, received "${path}"`);
+  }
+  const root =
+    segments[0] === 'cache' ? CachesDirectoryPath : DocumentDirectoryPath;
+  return `${root}/${path}`;
+}
+
+/** Creates the parent directories of `path`, and returns its absolute path. */
+export async function prepareTargetPath(path: string): Promise<string> {
+  const absolutePath = getAbsolutePath(path);
+  await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  return absolutePath;
+}
+
+/** react-native-fs strips `file://` from a URI, but does not decode the rest. */
+export function decodeFileUri(uri: string): string {
+  return uri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    : uri;
+}
+
+export const phoneFiles: FileService = {
+  getUri(path) {
+    const segments = getAbsolutePath(path).split('/');
+    return FILE_SCHEME + segments.map(encodeURIComponent).join('/');
+  },
+
+  async copyFromUri(sourceUri, targetPath) {
+    await copyFile(
+      decodeFileUri(sourceUri),
+      await prepareTargetPath(targetPath),
+    );
+  },
+
+  async moveFile(sourcePath, targetPath) {
+    await moveFile(
+      getAbsolutePath(sourcePath),
+      await prepareTargetPath(targetPath),
+    );
+  },
+
+  async deletePath(path) {
+    const absolutePath = getAbsolutePath(path);
+    if (await exists(absolutePath)) {
+      await unlink(absolutePath);
+    }
+  },
+
+  async getSizeBytes(path) {
+    const absolutePath = getAbsolutePath(path);
+    return (await exists(absolutePath))
+      ? (await stat(absolutePath)).size
+      : null;
+  },
+
+  async listFiles(directory) {
+    const absolutePath = getAbsolutePath(directory);
+    const items = (await exists(absolutePath))
+      ? await readDir(absolutePath)
+      : [];
+    return items
+      .filter(item => item.isFile())
+      .map(item => ({path: `${directory}/${item.name}`, sizeBytes: item.size}));
+  },
+
+  async readFile(path, encoding) {
+    return readFile(getAbsolutePath(path), encoding);
+  },
+
+  async writeFile(path, content, encoding) {
+    await writeFile(await prepareTargetPath(path), content, encoding);
+  },
+
+  async getFreeBytes() {
+    // 'important' includes the space that iOS frees on demand.
+    const freeBytes = await getFreeDiskStorage('important');
+    // device-info reports its own failure as 0 or -1.
+    return freeBytes > 0 ? freeBytes : (await getFSInfo()).freeSpace;
+  },
+};
