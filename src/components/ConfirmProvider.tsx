@@ -1,0 +1,76 @@
+import without from 'lodash/without';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import {ConfirmContext, type ConfirmOptions} from '../hooks/useConfirm';
+import {ConfirmDialog} from './ConfirmDialog';
+
+interface ConfirmRequest {
+  options: ConfirmOptions;
+  resolve(isConfirmed: boolean): void;
+}
+
+interface HostRegistry {
+  dialog: ReactNode;
+  topHostId?: string;
+  setHostIds?: Dispatch<SetStateAction<string[]>>;
+}
+
+const HostContext = createContext<HostRegistry>({dialog: null});
+
+/**
+ * iOS presents a modal only from the topmost modal, so each open sheet mounts
+ * a host and the most recently mounted host renders the dialog.
+ */
+export function ConfirmHost(): ReactNode {
+  const hostId = useId();
+  const {dialog, topHostId, setHostIds} = useContext(HostContext);
+  useEffect(() => {
+    setHostIds?.(ids => [...ids, hostId]);
+    return () => setHostIds?.(ids => without(ids, hostId));
+  }, [hostId, setHostIds]);
+  return hostId === topHostId ? dialog : null;
+}
+
+export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
+  const [queue, setQueue] = useState<ConfirmRequest[]>([]);
+  const [hostIds, setHostIds] = useState<string[]>([]);
+
+  const requestConfirmation = useCallback(
+    (options: ConfirmOptions) =>
+      new Promise<boolean>(resolve =>
+        setQueue(requests => [...requests, {options, resolve}]),
+      ),
+    [],
+  );
+
+  const request = queue.at(0);
+  const dialog = request && (
+    <ConfirmDialog
+      {...request.options}
+      onAnswer={isConfirmed => {
+        setQueue(requests => without(requests, request));
+        request.resolve(isConfirmed);
+      }}
+    />
+  );
+
+  return (
+    <ConfirmContext value={requestConfirmation}>
+      <HostContext value={{dialog, topHostId: hostIds.at(-1), setHostIds}}>
+        {children}
+        <ConfirmHost />
+      </HostContext>
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,14 @@
+import {useEffect, useState} from 'react';
+import {useServices} from '../services/ServicesContext';
+
+export function useIsOnline(): boolean {
+  const {network} = useServices();
+  const [isOnline, setIsOnline] = useState(true);
+
+  useEffect(() => {
+    network.isOnline().then(setIsOnline);
+    return network.subscribeToConnection(setIsOnline);
+  }, [network]);
+
+  return isOnline;
+}
