@@ -1,0 +1,3 @@
+import type {AudioService} from '../audio';
+
+export const phoneAudio: AudioService = {};

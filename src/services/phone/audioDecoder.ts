@@ -1,0 +1,3 @@
+import type {AudioDecoderService} from '../audioDecoder';
+
+export const phoneAudioDecoder: AudioDecoderService = {};

@@ -1,0 +1,3 @@
+import type {ExternalLinksService} from '../externalLinks';
+
+export const phoneExternalLinks: ExternalLinksService = {};

@@ -1,0 +1,3 @@
+import type {HtmlViewService} from '../htmlView';
+
+export const phoneHtmlView: HtmlViewService = {};

@@ -1,0 +1,3 @@
+import type {MediaPickerService} from '../mediaPicker';
+
+export const phoneMediaPicker: MediaPickerService = {};

@@ -1,0 +1,3 @@
+import type {PdfService} from '../pdf';
+
+export const phonePdf: PdfService = {};

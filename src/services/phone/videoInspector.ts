@@ -1,0 +1,3 @@
+import type {VideoInspectorService} from '../videoInspector';
+
+export const phoneVideoInspector: VideoInspectorService = {};

@@ -1,0 +1,64 @@
+import {
+  NO_SUBSCRIPTION,
+  type PlanId,
+  type Subscription,
+} from '../../../src/domain/plan/entitlement';
+import type {
+  BillingService,
+  Product,
+  PurchaseFailure,
+} from '../../../src/services/billing';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PERIOD_DAYS = {monthly: 30, annual: 365};
+const PRODUCTS: Product[] = [
+  {planId: 'annual', displayPrice: '$29.99', trialDays: 7},
+  {planId: 'monthly', displayPrice: '$4.99', trialDays: 7},
+];
+
+/** The simulated app store. Callers change these fields to steer it. */
+export interface LocalAppStore {
+  subscription: Subscription;
+  readonly isReachable: boolean;
+  readonly purchaseOutcome: 'accepted' | PurchaseFailure;
+}
+
+export function createSubscription(plan: PlanId | 'none'): Subscription {
+  return plan === 'none'
+    ? NO_SUBSCRIPTION
+    : {
+        isPro: true,
+        plan,
+        expiresAt: new Date(
+          Date.now() + PERIOD_DAYS[plan] * DAY_MS,
+        ).toISOString(),
+      };
+}
+
+export function createLocalBilling(
+  appStore: LocalAppStore = {
+    subscription: NO_SUBSCRIPTION,
+    isReachable: true,
+    purchaseOutcome: 'accepted',
+  },
+): BillingService & {appStore: LocalAppStore} {
+  const readSubscription = async (): Promise<Subscription | 'unavailable'> =>
+    appStore.isReachable ? appStore.subscription : 'unavailable';
+
+  return {
+    appStore,
+    getProducts: async () => (appStore.isReachable ? PRODUCTS : 'unavailable'),
+    async purchase(planId) {
+      if (!appStore.isReachable) {
+        return 'unavailable';
+      }
+      if (appStore.purchaseOutcome !== 'accepted') {
+        return appStore.purchaseOutcome;
+      }
+      appStore.subscription = createSubscription(planId);
+      return appStore.subscription;
+    },
+    restore: readSubscription,
+    getEntitlement: readSubscription,
+  };
+}

@@ -1,0 +1,17 @@
+export function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    isOnline: async () => isOnline,
+    subscribeToConnection(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}

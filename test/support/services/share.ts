@@ -1,0 +1,3 @@
+export function createFakeShare(_files) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeVideoInspector(_files) {
+  return {};
+}
