@@ -1,0 +1,5 @@
+import type {AudioService} from '../../src/services/audio';
+
+export function createBrowserAudio(): AudioService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {AudioDecoderService} from '../../src/services/audioDecoder';
+
+export function createBrowserAudioDecoder(): AudioDecoderService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {ClipboardService} from '../../src/services/clipboard';
+
+export function createBrowserClipboard(): ClipboardService {
+  return {};
+}

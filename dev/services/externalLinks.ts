@@ -1,0 +1,5 @@
+import type {ExternalLinksService} from '../../src/services/externalLinks';
+
+export function createBrowserExternalLinks(): ExternalLinksService {
+  return {};
+}

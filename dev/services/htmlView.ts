@@ -1,0 +1,5 @@
+import type {HtmlViewService} from '../../src/services/htmlView';
+
+export function createBrowserHtmlView(): HtmlViewService {
+  return {};
+}
