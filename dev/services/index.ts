@@ -6,6 +6,7 @@ import {createBrowserAudioDecoder} from './audioDecoder';
 import {browserBilling} from './billing';
 import {createBrowserCamera} from './camera';
 import {createBrowserClipboard} from './clipboard';
+import {createBrowserDragList} from './dragList';
 import {createBrowserExternalLinks} from './externalLinks';
 import {createBrowserFiles} from './files';
 import {BrowserGradient} from './gradient';
@@ -34,6 +35,7 @@ export async function createBrowserServices(): Promise<Services> {
     camera: createBrowserCamera(files),
     clipboard: createBrowserClipboard(),
     createId: () => crypto.randomUUID(),
+    dragList: createBrowserDragList(),
     externalLinks: createBrowserExternalLinks(),
     files,
     Gradient: BrowserGradient,

@@ -11,6 +11,7 @@ import {ImportClipsScreen} from '../screen/ImportClips/ImportClipsScreen';
 import {MoveEditorScreen} from '../screen/MoveEditor/MoveEditorScreen';
 import {PasteLinkScreen} from '../screen/PasteLink/PasteLinkScreen';
 import {PaywallScreen} from '../screen/Paywall/PaywallScreen';
+import {SetEditorScreen} from '../screen/SetEditor/SetEditorScreen';
 import {SpeakerDelayScreen} from '../screen/SpeakerDelay/SpeakerDelayScreen';
 import {StudioScreen} from '../screen/Studio/StudioScreen';
 import {TimelineScreen} from '../screen/Timeline/TimelineScreen';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="MoveEditor" component={MoveEditorScreen} />
         <Stack.Screen name="Workbook" component={WorkbookScreen} />
         <Stack.Screen name="Handout" component={HandoutScreen} />
+        <Stack.Screen name="SetEditor" component={SetEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Group
           screenLayout={renderOnStage}

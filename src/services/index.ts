@@ -4,6 +4,7 @@ import type {AudioDecoderService} from './audioDecoder';
 import type {BillingService} from './billing';
 import type {CameraService} from './camera';
 import type {ClipboardService} from './clipboard';
+import type {DragListService} from './dragList';
 import type {ExternalLinksService} from './externalLinks';
 import type {FileService} from './files';
 import type {GradientProps} from './gradient';
@@ -26,6 +27,7 @@ export interface Services {
   clipboard: ClipboardService;
   /** Returns a random UUID. */
   createId(): string;
+  dragList: DragListService;
   externalLinks: ExternalLinksService;
   files: FileService;
   Gradient: ComponentType<GradientProps>;

@@ -45,6 +45,7 @@ export type RootStackParams = {
     loop?: {startMs: number; endMs: number};
   };
   SpeakerDelay: undefined;
+  SetEditor: {setId: string} | undefined;
   Paywall: {reason: PaywallReason} | undefined;
 };
 

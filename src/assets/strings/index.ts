@@ -11,6 +11,7 @@ import {paywall} from './paywall';
 import {player} from './player';
 import {recovery} from './recovery';
 import {routines} from './routines';
+import {sets} from './sets';
 import {studio} from './studio';
 import {timeline} from './timeline';
 import {workbook} from './workbook';
@@ -29,6 +30,7 @@ export const strings = {
   player,
   recovery,
   routines,
+  sets,
   studio,
   timeline,
   workbook,

@@ -5,6 +5,7 @@ import {phoneAudioDecoder} from './audioDecoder';
 import {phoneBilling} from './billing';
 import {phoneCamera} from './camera';
 import {phoneClipboard} from './clipboard';
+import {phoneDragList} from './dragList';
 import {phoneExternalLinks} from './externalLinks';
 import {phoneFiles} from './files';
 import {PhoneGradient} from './gradient';
@@ -25,6 +26,7 @@ export const phoneServices: Services = {
   camera: phoneCamera,
   clipboard: phoneClipboard,
   createId: randomUUID,
+  dragList: phoneDragList,
   externalLinks: phoneExternalLinks,
   files: phoneFiles,
   Gradient: PhoneGradient,

@@ -4,6 +4,7 @@ import {createFakeAudioDecoder} from './audioDecoder';
 import {createLocalBilling} from './billing';
 import {createFakeCamera} from './camera';
 import {createFakeClipboard} from './clipboard';
+import {createFakeDragList} from './dragList';
 import {createFakeExternalLinks} from './externalLinks';
 import {createMemoryFiles} from './files';
 import {createFakeHtmlView} from './htmlView';
@@ -25,6 +26,7 @@ export function createTestServices() {
     camera: createFakeCamera(files),
     clipboard: createFakeClipboard(),
     createId: createTestId,
+    dragList: createFakeDragList(),
     externalLinks: createFakeExternalLinks(),
     files,
     Gradient: 'Gradient',

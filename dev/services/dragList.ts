@@ -1,0 +1,5 @@
+import type {DragListService} from '../../src/services/dragList';
+
+export function createBrowserDragList(): DragListService {
+  return {};
+}

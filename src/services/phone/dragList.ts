@@ -1,0 +1,3 @@
+import type {DragListService} from '../dragList';
+
+export const phoneDragList: DragListService = {};
