@@ -16,6 +16,8 @@ import {getFreeDiskStorage} from 'react-native-device-info';
 import type {FileService} from '../files';
 
 const FILE_SCHEME = 'file://';
+/** Skips a bare `%`, which some native libraries leave in their URIs. */
+const PERCENT_ESCAPES = /(?:%[\da-f]{2})+/gi;
 
 /** The file system path of `path`, for native libraries that take no URI. */
 export function getAbsolutePath(path: string): string {
@@ -38,7 +40,7 @@ export async function prepareTargetPath(path: string): Promise<string> {
 /** react-native-fs strips `file://` from a URI, but does not decode the rest. */
 export function decodeFileUri(uri: string): string {
   return uri.startsWith(FILE_SCHEME)
-    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    ? uri.slice(FILE_SCHEME.length).replace(PERCENT_ESCAPES, decodeURIComponent)
     : uri;
 }
 
