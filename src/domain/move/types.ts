@@ -10,6 +10,8 @@ export interface Move {
   /** Moves cut from one recording share a `videoPath`. */
   videoPath?: string;
   linkUrl?: string;
+  /** `linkUrl` answered with something that is not media. */
+  isPageLink?: boolean;
   coverPath?: string;
   tags: string[];
   notes: string;
