@@ -25,6 +25,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['<rootDir>/test/{screen,phone}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
+      moduleNameMapper: {'^mediabunny$': require.resolve('mediabunny')},
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
       transformIgnorePatterns: [
