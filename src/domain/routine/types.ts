@@ -5,13 +5,17 @@ export const MAX_CUE_TEXT_LENGTH = 30;
 export const DEFAULT_CUE_DURATION_MS = 1500;
 export const DEFAULT_ROUTINE_DURATION_MS = 60_000;
 
-export interface TimelineClip {
+/** Includes `startMs` and excludes `endMs`. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+export interface TimelineClip extends TimeSpan {
   id: string;
   moveId: string;
   /** Zero-based, below `MAX_TRACK_COUNT`. */
   track: number;
-  startMs: number;
-  endMs: number;
 }
 
 export const CUE_PRESETS = ['beatDrop', 'turn', 'custom'] as const;

@@ -1,0 +1,106 @@
+import sortBy from 'lodash/sortBy';
+import type {CountSection} from '../count/types';
+import {
+  MAX_CUE_TEXT_LENGTH,
+  MAX_TRACK_COUNT,
+  type Cue,
+  type Routine,
+  type TimelineClip,
+  type TimeSpan,
+} from './types';
+
+/** Each reason has a message under `timeline.violation`. */
+export type TimelineViolation =
+  | 'clipsOverlap'
+  | 'clipTooShort'
+  | 'clipOutOfRange'
+  | 'trackOutOfRange'
+  | 'firstSectionNotAtZero'
+  | 'sectionsUnsorted'
+  | 'cueOutOfRange'
+  | 'cueTooShort'
+  | 'cueTextEmpty'
+  | 'cueTextTooLong';
+
+export type Timeline = Pick<
+  Routine,
+  'musicDurationMs' | 'sections' | 'clips' | 'cues'
+>;
+
+export function doSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
+  'worklet';
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+function validateSections(
+  sections: readonly CountSection[],
+): TimelineViolation | null {
+  if (sections[0]?.startMs !== 0) {
+    return 'firstSectionNotAtZero';
+  }
+  const isSorted = sections
+    .slice(1)
+    .every((section, index) => section.startMs > sections[index].startMs);
+  return isSorted ? null : 'sectionsUnsorted';
+}
+
+export function validateClip(
+  clip: TimelineClip,
+  otherClips: readonly TimelineClip[],
+  durationMs: number,
+): TimelineViolation | null {
+  if (clip.track < 0 || clip.track >= MAX_TRACK_COUNT) {
+    return 'trackOutOfRange';
+  }
+  if (clip.startMs < 0 || clip.endMs > durationMs) {
+    return 'clipOutOfRange';
+  }
+  if (clip.endMs <= clip.startMs) {
+    return 'clipTooShort';
+  }
+  const hasOverlap = otherClips.some(
+    other => other.track === clip.track && doSpansOverlap(other, clip),
+  );
+  return hasOverlap ? 'clipsOverlap' : null;
+}
+
+export function validateCue(
+  cue: Omit<Cue, 'id'>,
+  durationMs: number,
+): TimelineViolation | null {
+  if (cue.atMs < 0 || cue.atMs >= durationMs) {
+    return 'cueOutOfRange';
+  }
+  if (cue.durationMs <= 0) {
+    return 'cueTooShort';
+  }
+  if (cue.preset === 'custom' && cue.text.trim() === '') {
+    return 'cueTextEmpty';
+  }
+  return Array.from(cue.text).length > MAX_CUE_TEXT_LENGTH
+    ? 'cueTextTooLong'
+    : null;
+}
+
+/** The first rule that the timeline breaks, or null when it is valid. */
+export function validateTimeline({
+  musicDurationMs,
+  sections,
+  clips,
+  cues,
+}: Timeline): TimelineViolation | null {
+  // In this order, any overlap includes a pair of adjacent clips.
+  const sortedClips = sortBy(clips, ['track', 'startMs']);
+  const violations = [
+    validateSections(sections),
+    ...sortedClips.map((clip, index) =>
+      validateClip(
+        clip,
+        sortedClips.slice(index + 1, index + 2),
+        musicDurationMs,
+      ),
+    ),
+    ...cues.map(cue => validateCue(cue, musicDurationMs)),
+  ];
+  return violations.find(violation => violation !== null) ?? null;
+}
