@@ -1,5 +1,5 @@
 import type {ClipboardService} from '../../src/services/clipboard';
 
 export function createBrowserClipboard(): ClipboardService {
-  return {};
+  return {readText: () => navigator.clipboard.readText()};
 }

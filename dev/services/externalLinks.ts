@@ -1,5 +1,9 @@
 import type {ExternalLinksService} from '../../src/services/externalLinks';
 
 export function createBrowserExternalLinks(): ExternalLinksService {
-  return {};
+  return {
+    async openUrl(url) {
+      window.open(url, '_blank', 'noopener,noreferrer');
+    },
+  };
 }

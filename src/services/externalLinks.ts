@@ -1,1 +1,4 @@
-export interface ExternalLinksService {}
+export interface ExternalLinksService {
+  /** Opens `url` in its own app or the browser. Rejects when neither accepts it. */
+  openUrl(url: string): Promise<void>;
+}

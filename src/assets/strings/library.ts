@@ -1,1 +1,106 @@
-export const library = {} as const;
+export const library = {
+  title: 'Library',
+  segments: {label: 'Moves or sets', moves: 'Moves', sets: 'Sets'},
+  search: 'Search moves',
+  moveCount_one: '{{count}} move',
+  moveCount_other: '{{count}} moves',
+  matchCount_one: '{{matchCount}} of {{count}} move',
+  matchCount_other: '{{matchCount}} of {{count}} moves',
+  clearFilters: 'Show all moves',
+  empty: {
+    title: 'Add your first move',
+    message:
+      'Save a step while it is still in your body. Everything stays on this phone.',
+  },
+  noMatch: {
+    title: 'No moves match',
+    message: 'Try other words, fewer tags or a wider BPM range.',
+  },
+  add: {
+    title: 'Add a move',
+    Film: {label: 'Film', description: 'Record it now, with sound'},
+    ImportClips: {label: 'Import clip', description: 'From Photos or Files'},
+    PasteLink: {
+      label: 'Paste link',
+      description: 'YouTube, TikTok, Instagram and more',
+    },
+  },
+  sort: {
+    title: 'Sort by',
+    current: 'Sort: {{order}}',
+    newest: {label: 'Newest', description: 'Last added first'},
+    name: {label: 'Name', description: 'A to Z'},
+    bpm: {label: 'BPM', description: 'Slow to fast'},
+  },
+  bpmFilter: {
+    title: 'BPM range',
+    between: '{{minBpm}}–{{maxBpm}} BPM',
+    upTo: 'Up to {{maxBpm}} BPM',
+    from: '{{minBpm}}+ BPM',
+    minBpm: 'From BPM',
+    maxBpm: 'To BPM',
+    apply: 'Show moves',
+    clear: 'Any BPM',
+  },
+  tagFilter: {
+    title: 'Tags',
+    all: 'All tags',
+    search: 'Search tags',
+    noMatch: 'No tags match',
+  },
+  drafts: {
+    newMove: 'Unfinished move',
+    editedMove: 'Unsaved changes',
+    summary: '{{count}} unfinished moves',
+    summaryHint: 'Pick up where you left off',
+    title: 'Unfinished moves',
+    continue: 'Continue {{name}}',
+    discard: 'Discard {{name}}',
+    untitled: 'Untitled move',
+    discardTitle: 'Discard “{{name}}”?',
+    discardMessage:
+      'It was never saved to your Library, so this can’t be undone.',
+  },
+  orphans: {
+    summary_one: 'We found an unsaved video',
+    summary_other: 'We found {{count}} unsaved videos',
+    summaryHint: 'From a take or import that was cut short',
+    title: 'Unsaved video',
+    keep: 'Make it a move',
+    delete: 'Delete video',
+    deleteTitle: 'Delete this video?',
+    deleteMessage: 'If you filmed it here, this is the only copy.',
+  },
+  picker: {
+    title: 'Choose a move',
+    emptyTitle: 'No moves yet',
+    emptyMessage:
+      'Film, import or link a move in the Library, and it will be here.',
+  },
+  move: {
+    notes: 'Notes',
+    noNotes: 'No notes yet. Tap Edit to keep what your teacher said.',
+    attachClip: 'Attach a clip',
+    attachClipHint: 'Keeps the notes, and its places in sets and routines',
+    cutAnother: 'Cut another move from this video',
+    cutAnotherHint: 'Takes no extra storage',
+    delete: 'Delete move',
+    position: 'Position in the video',
+    added: {
+      recorded: 'Filmed {{date}}',
+      imported: 'Imported {{date}}',
+      link: 'Link saved {{date}}',
+    },
+  },
+  deleteMove: {
+    title: 'Delete “{{name}}”?',
+    unused: 'It isn’t used in any set or routine. This can’t be undone.',
+    used: 'It is used {{usage}}, and will be removed there too.',
+    usedInBoth:
+      'It is used {{total}} times: {{sets}} and {{routines}}. It will be removed there too.',
+    setUsage_one: '{{count}} time in a set',
+    setUsage_other: '{{count}} times in sets',
+    routineUsage_one: '{{count}} time in a routine',
+    routineUsage_other: '{{count}} times in routines',
+  },
+} as const;

@@ -1,3 +1,3 @@
 export function createFakeClipboard() {
-  return {};
+  return {readText: async () => ''};
 }

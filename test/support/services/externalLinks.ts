@@ -1,3 +1,9 @@
 export function createFakeExternalLinks() {
-  return {};
+  const openedUrls: string[] = [];
+  return {
+    openedUrls,
+    async openUrl(url: string) {
+      openedUrls.push(url);
+    },
+  };
 }

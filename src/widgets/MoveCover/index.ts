@@ -1,0 +1,2 @@
+export {MoveCover} from './MoveCover';
+export {MoveThumbnail} from './MoveThumbnail';

@@ -1,0 +1,84 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState, ListRow, SearchField, Sheet} from '../../components';
+import type {SheetProps} from '../../components/Sheet';
+import {filterMoves, sortMoves} from '../../domain/move/searchMoves';
+import type {Move} from '../../domain/move/types';
+import {useAppSelector} from '../../hooks/useStore';
+import {MoveThumbnail} from '../MoveCover';
+import {formatMoveDetails} from './formatMoveDetails';
+
+interface MoveListProps {
+  /** The sheet stays open until the caller clears `isOpen`. */
+  onPick(move: Move): void;
+  renderTrailing?(move: Move): ReactNode;
+}
+
+type MovePickerProps = MoveListProps &
+  Pick<SheetProps, 'isOpen' | 'onClose' | 'onDismissed' | 'footer'>;
+
+function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
+  const {t} = useTranslation();
+  const movesById = useAppSelector(state => state.moves);
+  const [query, setQuery] = useState('');
+  const moves = useMemo(
+    () => sortMoves(Object.values(movesById), 'name'),
+    [movesById],
+  );
+
+  if (moves.length === 0) {
+    return (
+      <EmptyState
+        icon="video-plus-outline"
+        title={t('library.picker.emptyTitle')}
+        message={t('library.picker.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <SearchField
+        label={t('library.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        data={filterMoves(moves, {query, tags: []})}
+        keyExtractor={move => move.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title={t('library.noMatch.title')} />
+        }
+        renderItem={({item: move}) => (
+          <ListRow
+            aria-label={move.name}
+            title={move.name}
+            subtitle={formatMoveDetails(move, t)}
+            leading={<MoveThumbnail move={move} />}
+            trailing={renderTrailing?.(move)}
+            onPress={() => onPick(move)}
+            style={styles.row}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+export function MovePicker({
+  onPick,
+  renderTrailing,
+  ...sheetProps
+}: MovePickerProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('library.picker.title')} isFullHeight>
+      <MoveList onPick={onPick} renderTrailing={renderTrailing} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: 6}});

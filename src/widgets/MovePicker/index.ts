@@ -1,0 +1,2 @@
+export {formatMoveDetails} from './formatMoveDetails';
+export {MovePicker} from './MovePicker';
