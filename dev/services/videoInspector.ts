@@ -1,8 +1,43 @@
 import type {VideoInspectorService} from '../../src/services/videoInspector';
+import {encodeJpeg} from './encodeJpeg';
 import type {BrowserFiles} from './files';
 
+/** Chromium rounds seek times down, which can select the previous frame. */
+const SEEK_OFFSET_MS = 0.5;
+
+function waitForEvent(video: HTMLVideoElement, type: string): Promise<Event> {
+  return new Promise((resolve, reject) => {
+    video.addEventListener(type, resolve, {once: true});
+    video.onerror = () => reject(new Error(video.error?.message));
+  });
+}
+
 export function createBrowserVideoInspector(
-  _files: BrowserFiles,
+  files: BrowserFiles,
 ): VideoInspectorService {
-  return {};
+  return {
+    async readByteRange(path, startByte, endByte) {
+      const blob = await files.readBlob(path);
+      return new Uint8Array(await blob.slice(startByte, endByte).arrayBuffer());
+    },
+
+    async extractFrame({videoPath, atMs, maxEdgePx}, targetPath) {
+      const video = document.createElement('video');
+      video.preload = 'auto';
+      video.src = files.getUri(videoPath);
+      try {
+        await waitForEvent(video, 'loadeddata');
+        // Chromium reports no error when it can decode only the sound.
+        if (video.videoWidth === 0) {
+          throw new Error(`No decoder for the video track of ${videoPath}`);
+        }
+        video.currentTime = (atMs + SEEK_OFFSET_MS) / 1000;
+        await waitForEvent(video, 'seeked');
+        await files.writeBlob(targetPath, await encodeJpeg(video, maxEdgePx));
+      } finally {
+        video.removeAttribute('src');
+        video.load();
+      }
+    },
+  };
 }

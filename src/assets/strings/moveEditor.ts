@@ -1,1 +1,1 @@
-export const moveEditor = {} as const;
+export const moveEditor = {suggestedName: 'Move from {{date}}'} as const;

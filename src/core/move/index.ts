@@ -1,0 +1,2 @@
+export * from './drafts';
+export {readVideoSource} from './videoSource';
