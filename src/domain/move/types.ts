@@ -13,6 +13,8 @@ export interface Move {
   /** `linkUrl` answered with something that is not media. */
   isPageLink?: boolean;
   coverPath?: string;
+  /** Absent for an automatic cover, which follows the trim. */
+  coverSource?: 'frame' | 'photo';
   tags: string[];
   notes: string;
   /** Length of the whole file, before trimming. */
