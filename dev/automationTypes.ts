@@ -12,7 +12,7 @@ export interface Seed {
 
 declare global {
   interface Window {
-    /** Set before the page loads to replace the first launch's content. */
+    /** Set before the page loads to fill the `/?fresh` install. */
     eightbookSeed?: Seed;
     eightbook: {
       services: Services;

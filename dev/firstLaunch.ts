@@ -4,6 +4,8 @@ import type {Services} from '../src/services';
 import type {Seed} from './automationTypes';
 import {resetConditions, updateConditions} from './deviceConditions';
 import {getInstallKey, INSTALL_NAME} from './install';
+import {createSampleActions} from './samples/records/createSampleActions';
+import {SAMPLE_FILE_URLS} from './samples/sampleFiles';
 import {createBrowserServices} from './services';
 import {eraseBrowserFiles} from './services/files';
 import {eraseBrowserKeyValueStore} from './services/keyValueStore';
@@ -11,7 +13,10 @@ import {eraseBrowserKeyValueStore} from './services/keyValueStore';
 const INSTALLED_KEY = getInstallKey('installed');
 
 function getSeed(): Seed {
-  return window.eightbookSeed ?? {};
+  if (INSTALL_NAME === 'fresh') {
+    return window.eightbookSeed ?? {};
+  }
+  return {files: SAMPLE_FILE_URLS, actions: createSampleActions(new Date())};
 }
 
 async function applySeed(

@@ -1,13 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import {MEDIA_PATHS} from './records/mediaPaths';
 
-export {createSampleActions} from './records/createSampleActions';
-
-/** What Metro's `require` returns for an asset; `Asset.fromModule` resolves it. */
-export type AssetModule =
-  number | string | {uri: string; width: number; height: number};
-
-/** The asset to copy to each path in app storage. */
-export const SAMPLE_FILES: Record<string, AssetModule> = {
+// On the web, Metro resolves an image to an object and other assets to a URL.
+const ASSETS: Record<string, string | {uri: string}> = {
   [MEDIA_PATHS.twoStepVideo]: require('./media/two-step.mp4'),
   [MEDIA_PATHS.twoStepCover]: require('./media/two-step.jpg'),
   [MEDIA_PATHS.houseJackVideo]: require('./media/house-jack.mp4'),
@@ -26,3 +21,8 @@ export const SAMPLE_FILES: Record<string, AssetModule> = {
   [MEDIA_PATHS.charlestonCover]: require('./media/charleston.jpg'),
   [MEDIA_PATHS.song]: require('./media/song.m4a'),
 };
+
+/** The URL to copy to each path in app storage. */
+export const SAMPLE_FILE_URLS = mapValues(ASSETS, asset =>
+  typeof asset === 'string' ? asset : asset.uri,
+);
