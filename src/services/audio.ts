@@ -1,1 +1,26 @@
-export interface AudioService {}
+/** `record` adds the microphone, for filming and voice commands. */
+export type AudioSessionMode = 'playback' | 'record';
+
+export interface Tone {
+  frequencyHz: number;
+  durationMs: number;
+  /** From 0 to 1. */
+  volume: number;
+}
+
+export const COUNTDOWN_TONE: Tone = {
+  frequencyHz: 880,
+  durationMs: 180,
+  volume: 0.8,
+};
+
+/** The one owner of the audio session. No other code configures it. */
+export interface AudioService {
+  /**
+   * Keeps the session active until the returned function is called. The session
+   * allows recording while any holder has asked for `record`.
+   */
+  acquireSession(mode: AudioSessionMode): () => void;
+  /** Schedules `tone` on the audio clock and returns its cancel function. */
+  playTone(tone: Tone, delayMs?: number): () => void;
+}

@@ -4,5 +4,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-video', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-video/lib/types'),
+  default: require('./MockVideo').MockVideo,
+}));
+jest.mock('react-native-audio-api', () =>
+  require('react-native-audio-api/mock'),
+);
 
 setUpTests();

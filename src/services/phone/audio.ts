@@ -1,3 +1,52 @@
-import type {AudioService} from '../audio';
+import noop from 'lodash/noop';
+import {AudioManager, type SessionOptions} from 'react-native-audio-api';
+import type {AudioService, AudioSessionMode} from '../audio';
+import {createTonePlayer} from '../tonePlayer';
 
-export const phoneAudio: AudioService = {};
+// Mixing lets a dancer film, or run the count, over music from another app.
+const SESSION_OPTIONS: Record<AudioSessionMode, SessionOptions> = {
+  playback: {
+    iosCategory: 'playback',
+    iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
+  },
+  record: {
+    iosCategory: 'playAndRecord',
+    iosMode: 'default',
+    iosOptions: [
+      'mixWithOthers',
+      'defaultToSpeaker',
+      'allowBluetoothA2DP',
+      'allowAirPlay',
+    ],
+  },
+};
+
+const tonePlayer = createTonePlayer();
+const holders = new Set<{mode: AudioSessionMode}>();
+
+function configureSession(): void {
+  const isRecording = [...holders].some(holder => holder.mode === 'record');
+  AudioManager.setAudioSessionOptions(
+    SESSION_OPTIONS[isRecording ? 'record' : 'playback'],
+  );
+  // iOS refuses both calls during a phone call. The next holder tries again.
+  if (holders.size > 0) {
+    AudioManager.setAudioSessionActivity(true).catch(noop);
+  } else {
+    tonePlayer.suspendOutput().catch(noop);
+  }
+}
+
+export const phoneAudio: AudioService = {
+  acquireSession(mode) {
+    const holder = {mode};
+    holders.add(holder);
+    configureSession();
+    return () => {
+      holders.delete(holder);
+      configureSession();
+    };
+  },
+  playTone: tonePlayer.playTone,
+};

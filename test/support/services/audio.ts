@@ -1,3 +1,24 @@
+import type {AudioSessionMode, Tone} from '../../../src/services/audio';
+
 export function createFakeAudio() {
-  return {};
+  const sessionModes: AudioSessionMode[] = [];
+  const tones: (Tone & {timeMs: number; isCancelled: boolean})[] = [];
+  return {
+    /** One entry per current holder of the session. */
+    sessionModes,
+    tones,
+    acquireSession(mode: AudioSessionMode) {
+      sessionModes.push(mode);
+      return () => {
+        sessionModes.splice(sessionModes.indexOf(mode), 1);
+      };
+    },
+    playTone(tone: Tone, delayMs = 0) {
+      const entry = {...tone, timeMs: Date.now() + delayMs, isCancelled: false};
+      tones.push(entry);
+      return () => {
+        entry.isCancelled = true;
+      };
+    },
+  };
 }

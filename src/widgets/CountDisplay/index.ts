@@ -1,0 +1,1 @@
+export {CountDisplay} from './CountDisplay';
