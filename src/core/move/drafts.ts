@@ -1,9 +1,12 @@
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import moment from 'moment';
 import {createUniqueName} from '../../domain/move/moveName';
 import {replaceMoveSource, type MoveSource} from '../../domain/move/moveSource';
 import {getRemainingTrim} from '../../domain/move/trim';
 import type {MoveDraft} from '../../domain/move/types';
 import {i18n} from '../../utils/i18n';
+import {discardMedia} from '../media';
 import type {RootState} from '../rootReducer';
 import {deleteMoveDraft, saveMoveDraft} from '../slices/moveDrafts.slice';
 import type {AppThunk} from '../store';
@@ -103,7 +106,20 @@ export function cutAnotherMove(moveId: string): AppThunk<string> {
 
 /** Media that only the draft used is deleted once this change is written. */
 export function discardMoveDraft(draftId: string): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    const draft = getState().moveDrafts[draftId];
     dispatch(deleteMoveDraft(draftId));
+    // On a full disk the draft was never written, so no write releases its files.
+    dispatch(discardMedia(compact([draft?.videoPath, draft?.coverPath])));
+  };
+}
+
+/** Removes the draft of a saved move when it holds no change. */
+export function closeMoveDraft(moveId: string): AppThunk {
+  return (dispatch, getState) => {
+    const {moves, moveDrafts} = getState();
+    if (moves[moveId] && isEqual(moves[moveId], moveDrafts[moveId])) {
+      dispatch(deleteMoveDraft(moveId));
+    }
   };
 }

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {UnusableMediaError} from '../../domain/media/mediaProblem';
 import type {MoveSource} from '../../domain/move/moveSource';
 import {getAutomaticCoverMs} from '../../domain/move/trim';
@@ -56,23 +57,33 @@ function inspectVideo(videoPath: string): AppThunk<Promise<VideoInspection>> {
 export function importVideoSource(
   copySource: CopySource,
 ): AppThunk<Promise<MoveSource>> {
-  return async dispatch => {
-    const {path, inspection} = await dispatch(
-      importMediaFile({
-        ...copySource,
-        extension: VIDEO_EXTENSION,
-        inspect: stagedPath => dispatch(inspectVideo(stagedPath)),
-      }),
-    );
-    const coverPath = await dispatch(
-      adoptMediaFile(inspection.stagedCoverPath),
-    ).catch(() => undefined);
-    return {
-      sourceType: 'imported',
-      videoPath: path,
-      durationMs: inspection.durationMs,
-      coverPath,
-    };
+  return async (dispatch, _getState, {services: {files}}) => {
+    let inspection: VideoInspection | undefined;
+    async function inspect(stagedPath: string): Promise<VideoInspection> {
+      inspection = await dispatch(inspectVideo(stagedPath));
+      return inspection;
+    }
+
+    try {
+      const video = await dispatch(
+        importMediaFile({...copySource, extension: VIDEO_EXTENSION, inspect}),
+      );
+      const {durationMs, stagedCoverPath} = video.inspection;
+      const coverPath = await dispatch(adoptMediaFile(stagedCoverPath)).catch(
+        () => undefined,
+      );
+      return {
+        sourceType: 'imported',
+        videoPath: video.path,
+        durationMs,
+        coverPath,
+      };
+    } catch (error) {
+      if (inspection) {
+        await files.deletePath(inspection.stagedCoverPath).catch(noop);
+      }
+      throw error;
+    }
   };
 }
 

@@ -8,6 +8,10 @@ const GENERATED_WORDS =
   /\b(img|vid|video|mov|mvi|dsc|pxl|ts|wa|e|whatsapp|telegram|signal|snapchat|trim|fullsizerender|rpreplay|final|screen|recording|screenrecording|at|am|pm)\b/gi;
 const DIGITS_AND_SEPARATORS = /[\d\s_.,:()~-]+/g;
 
+export function normalizeName(name: string): string {
+  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
 /** Cuts between whole characters, so that an emoji is never split. */
 function truncateName(name: string, maxLength: number): string {
   let result = name;

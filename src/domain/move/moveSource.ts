@@ -18,7 +18,7 @@ export type MoveSource = Pick<
  */
 export function replaceMoveSource(move: Move, source: MoveSource): Move {
   const bpm = move.countSource === 'manual' ? getMoveBpm(move) : undefined;
-  const hasPhotoCover = move.coverPath !== undefined && !move.videoPath;
+  const hasPhotoCover = move.coverSource === 'photo';
   return {
     ...move,
     sourceType: source.sourceType,
@@ -27,6 +27,7 @@ export function replaceMoveSource(move: Move, source: MoveSource): Move {
     isPageLink: source.isPageLink,
     durationMs: source.durationMs,
     coverPath: hasPhotoCover ? move.coverPath : source.coverPath,
+    coverSource: hasPhotoCover ? 'photo' : undefined,
     inMs: 0,
     outMs: undefined,
     sections: bpm ? createSteadySections(bpm, 0) : [],

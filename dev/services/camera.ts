@@ -1,6 +1,0 @@
-import type {CameraService} from '../../src/services/camera';
-import type {BrowserFiles} from './files';
-
-export function createBrowserCamera(_files: BrowserFiles): CameraService {
-  return {};
-}

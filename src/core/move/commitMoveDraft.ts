@@ -1,0 +1,52 @@
+import {normalizeName} from '../../domain/move/moveName';
+import {getRemainingQuota} from '../../domain/plan/access';
+import {commitAction} from '../persistence/confirmSaved';
+import type {RootState} from '../rootReducer';
+import {selectIsPro} from '../slices/entitlement.slice';
+import {saveMove} from '../slices/moves.slice';
+import type {AppThunk} from '../store';
+import {refreshAutomaticCover} from './draftCover';
+
+export class MoveLimitError extends Error {
+  override name = 'MoveLimitError';
+}
+
+export function selectMoveQuota(state: RootState): number {
+  return getRemainingQuota(
+    'moves',
+    Object.keys(state.moves).length,
+    selectIsPro(state),
+  );
+}
+
+/**
+ * Replaces a draft with its move in one write. Keeps the draft when it rejects,
+ * with `MoveLimitError`, `StorageFullError` or the storage engine's error.
+ */
+export function commitMoveDraft(draftId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!getState().moveDrafts[draftId]?.coverPath) {
+      await dispatch(refreshAutomaticCover(draftId));
+    }
+    const state = getState();
+    const draft = state.moveDrafts[draftId];
+    if (!draft) {
+      return;
+    }
+    const savedMove = state.moves[draftId];
+    if (!savedMove && selectMoveQuota(state) === 0) {
+      throw new MoveLimitError(`No move quota is left for draft ${draftId}`);
+    }
+    const timestamp = new Date().toISOString();
+    await dispatch(
+      commitAction(
+        saveMove({
+          ...draft,
+          name: normalizeName(draft.name),
+          createdAt: savedMove?.createdAt ?? timestamp,
+          updatedAt: timestamp,
+        }),
+      ),
+    );
+  };
+}
