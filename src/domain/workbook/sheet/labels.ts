@@ -1,0 +1,54 @@
+import type {TFunction} from 'i18next';
+import {getSectionEndMs} from '../../count/eights';
+import {formatDuration} from '../../formatDuration';
+import {
+  findNearestPosition,
+  getSheetGrid,
+  type RoutineTiming,
+  type SheetGrid,
+  type SheetRow,
+} from './grid';
+
+/** "Eight 5", or "Rest". */
+export function formatRowLabel({eight}: SheetRow, t: TFunction): string {
+  return eight
+    ? t('countSheet.eight', {number: eight.number})
+    : t('countSheet.rest');
+}
+
+/** "Eight 5 · 3&" for the step nearest `atMs`, or "Rest · 0:03". */
+export function formatCountLabel(
+  routine: RoutineTiming,
+  atMs: number,
+  t: TFunction,
+): string {
+  const {row, step} = findNearestPosition(getSheetGrid(routine), atMs);
+  return `${formatRowLabel(row, t)} · ${step?.label ?? formatDuration(atMs)}`;
+}
+
+/** The stored name, "Rest", or "Section 2" for the second counted section. */
+export function formatSectionName(
+  {sections}: Pick<SheetGrid, 'sections'>,
+  sectionIndex: number,
+  t: TFunction,
+): string {
+  const {name, kind} = sections[sectionIndex];
+  if (name) {
+    return name;
+  }
+  if (kind === 'rest') {
+    return t('countSheet.rest');
+  }
+  const number = sections
+    .slice(0, sectionIndex + 1)
+    .filter(section => section.kind === 'counted').length;
+  return t('countSheet.section', {number});
+}
+
+export function formatSectionTime(
+  {sections, durationMs}: SheetGrid,
+  sectionIndex: number,
+): string {
+  const endMs = getSectionEndMs(sections, sectionIndex, durationMs);
+  return `${formatDuration(sections[sectionIndex].startMs)}–${formatDuration(endMs)}`;
+}

@@ -1,0 +1,1 @@
+export {CountSheet} from './CountSheet';

@@ -1,0 +1,1 @@
+export {CurrentNotes} from './CurrentNotes';
