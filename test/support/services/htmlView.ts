@@ -1,3 +1,17 @@
+import {createElement, useImperativeHandle} from 'react';
+
+/** Runs no page. Tests play its part with `fireEvent(view, 'message', data)`. */
 export function createFakeHtmlView() {
-  return {};
+  const handle = {postMessage: jest.fn(), requestFocus: jest.fn()};
+
+  function HtmlView({ref, label, isHidden, onMessage}) {
+    useImperativeHandle(ref, () => handle, []);
+    return createElement('HtmlView', {
+      'aria-label': label,
+      'aria-hidden': isHidden,
+      onMessage,
+    });
+  }
+
+  return {HtmlView, ...handle};
 }

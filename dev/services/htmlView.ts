@@ -1,5 +1,0 @@
-import type {HtmlViewService} from '../../src/services/htmlView';
-
-export function createBrowserHtmlView(): HtmlViewService {
-  return {};
-}

@@ -1,3 +1,0 @@
-import type {HtmlViewService} from '../htmlView';
-
-export const phoneHtmlView: HtmlViewService = {};
