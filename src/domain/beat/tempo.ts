@@ -1,0 +1,65 @@
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
+import {FRAMES_PER_MINUTE} from './constants';
+import {findPeakOffset, interpolateAt} from './vector';
+
+/** Dancers count a slower or faster pulse at double or half its rate. */
+const MIN_COUNTED_BPM = 58;
+const MAX_COUNTED_BPM = 204;
+/** Moves the lag of four beats by one frame. */
+const PERIOD_STEP = 0.25;
+/** The candidate beat periods, in frames. */
+export const PERIODS = range(
+  Math.floor(FRAMES_PER_MINUTE / MAX_COUNTED_BPM / PERIOD_STEP),
+  FRAMES_PER_MINUTE / MIN_COUNTED_BPM / PERIOD_STEP,
+).map(step => step * PERIOD_STEP);
+
+/** Above the usual 120 BPM, because salience alone favours slow tempos. */
+const PREFERRED_BPM = 145;
+/** Cost of a tempo one octave from `PREFERRED_BPM`, in relative salience. */
+const OCTAVE_COST = 0.33;
+/** A beat is subdivided; the fastest pulse in the music is not. */
+const SUBDIVISION_WEIGHT = 0.22;
+
+/** How strongly the rhythm repeats after a beat, two beats and a bar. */
+export function measureSalience(
+  correlations: Float32Array,
+  period: number,
+): number {
+  const beat = interpolateAt(correlations, period);
+  const twoBeats = interpolateAt(correlations, 2 * period);
+  const bar = Math.max(
+    interpolateAt(correlations, 3 * period),
+    interpolateAt(correlations, 4 * period),
+  );
+  return (beat + twoBeats + bar) / 3;
+}
+
+/** Chooses the metrical level that dancers count, and returns its period. */
+export function choosePeriod(correlations: Float32Array): number | undefined {
+  const saliences = PERIODS.map(period =>
+    measureSalience(correlations, period),
+  );
+  const maxSalience = Math.max(...saliences);
+  const maxCorrelation = Math.max(
+    ...correlations.subarray(Math.floor(PERIODS[0])),
+  );
+  const peakPeriods = PERIODS.flatMap((period, index) => {
+    const previous = saliences[index - 1];
+    const current = saliences[index];
+    const next = saliences[index + 1];
+    return current > previous && current >= next
+      ? [period + PERIOD_STEP * findPeakOffset(previous, current, next)]
+      : [];
+  });
+  return maxBy(peakPeriods, period => {
+    const octaves = Math.log2(FRAMES_PER_MINUTE / period / PREFERRED_BPM);
+    const subdivision =
+      interpolateAt(correlations, period / 2) / maxCorrelation;
+    return (
+      measureSalience(correlations, period) / maxSalience +
+      SUBDIVISION_WEIGHT * subdivision -
+      OCTAVE_COST * octaves ** 2
+    );
+  });
+}
