@@ -1,50 +1,31 @@
-import type {CountNote} from '../../domain/routine/types';
+import type {CountNote, Routine} from '../../domain/routine/types';
 import {
   findNearestPosition,
   getSheetGrid,
 } from '../../domain/workbook/sheet/grid';
-import {hasText} from '../../domain/workbook/sheet/notes';
-import type {RootState} from '../rootReducer';
 import {updateRoutine} from '../slices/routines.slice';
 import type {AppThunk} from '../store';
 
-/** Whether the Workbook, or an earlier version, has a chip for `noteId`. */
-function isChipTarget(
-  state: RootState,
-  routineId: string,
-  noteId: string,
-): boolean {
-  const versions = Object.values(state.workbookVersions).filter(
-    version => version.routineId === routineId,
-  );
-  return [state.workbooks[routineId], ...versions].some(workbook =>
-    workbook?.html.includes(`data-id="${noteId}"`),
-  );
-}
-
-/** Adds or replaces notes by id. An empty note is kept only for a chip. */
+/**
+ * Adds or replaces notes by id. An emptied count note is kept, because a chip
+ * in the Workbook, its undo history or an earlier version may point to it.
+ */
 export function saveCountNotes(
   routineId: string,
   changedNotes: readonly CountNote[],
 ): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    if (!(routineId in state.routines)) {
+    const routine: Routine | undefined = getState().routines[routineId];
+    if (!routine) {
       return;
     }
     const notesById = new Map(
-      state.routines[routineId].countNotes.map(note => [note.id, note]),
+      [...routine.countNotes, ...changedNotes].map(note => [note.id, note]),
     );
-    for (const note of changedNotes) {
-      if (hasText(note)) {
-        notesById.set(note.id, note);
-      } else if (isChipTarget(state, routineId, note.id)) {
-        notesById.set(note.id, {...note, text: ''});
-      } else {
-        notesById.delete(note.id);
-      }
-    }
-    dispatch(updateRoutine(routineId, {countNotes: [...notesById.values()]}));
+    const countNotes = [...notesById.values()].filter(
+      note => note.scope === 'count' || note.text !== '',
+    );
+    dispatch(updateRoutine(routineId, {countNotes}));
   };
 }
 

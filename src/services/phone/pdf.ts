@@ -1,3 +1,0 @@
-import type {PdfService} from '../pdf';
-
-export const phonePdf: PdfService = {};

@@ -1,0 +1,88 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText, Button} from '../../components';
+import {createStylesHook} from '../../hooks/createStylesHook';
+import {usePlan} from '../../hooks/usePlan';
+import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../utils/sizes';
+
+interface PreviewLayoutProps {
+  pageCount?: number;
+  secondaryAction?: ReactNode;
+  isSharing?: boolean;
+  /** Absent until there is a file to share. */
+  onShare?(): void;
+  children: ReactNode;
+}
+
+export function PreviewLayout({
+  pageCount,
+  secondaryAction,
+  isSharing,
+  onShare,
+  children,
+}: PreviewLayoutProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {isPro, requirePro} = usePlan();
+  return (
+    <View style={styles.column}>
+      <View style={styles.viewer}>
+        {children}
+        {pageCount !== undefined && (
+          <View role="status" style={styles.pageCount}>
+            <AppText variant="caption">
+              {t('handout.document.pageCount', {count: pageCount})}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {secondaryAction}
+        <Button
+          label={t('handout.document.share')}
+          icon={isPro ? 'export-variant' : 'lock'}
+          isBusy={isSharing}
+          disabled={isPro && !onShare}
+          onPress={() => {
+            if (requirePro('export')) {
+              onShare?.();
+            }
+          }}
+          style={styles.shareButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  viewer: {
+    flex: 1,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: palette.divider,
+  },
+  pageCount: {
+    position: 'absolute',
+    bottom: SPACING.lg,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.surfaceMuted,
+    pointerEvents: 'none',
+  },
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  shareButton: {flexGrow: 1},
+}));
