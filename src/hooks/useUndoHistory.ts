@@ -2,32 +2,40 @@ import {useCallback, useState} from 'react';
 
 const MAX_UNDO_STEPS = 100;
 
+export interface UndoStep<Value> {
+  before: Value;
+  after: Value;
+}
+
+/** The last step of each stack is the next one to revert. */
 interface Stacks<Value> {
-  past: Value[];
-  future: Value[];
+  past: UndoStep<Value>[];
+  future: UndoStep<Value>[];
 }
 
 export interface UndoHistory<Value> extends Stacks<Value> {
-  /** Records the current value as an undo step, then applies `nextValue`. */
+  /** Records an undo step from the current value, then applies `nextValue`. */
   applyEdit(nextValue: Value): void;
   undo(): void;
   redo(): void;
 }
 
-/** Undo and redo for an immutable value that is stored elsewhere. */
+/**
+ * Undo and redo for an immutable value that is stored elsewhere. A value with
+ * other writers needs `revertStep`, which merges; null discards the step.
+ */
 export function useUndoHistory<Value>(
   value: Value,
   applyValue: (value: Value) => void,
+  revertStep: (step: UndoStep<Value>) => Value | null = step => step.before,
 ): UndoHistory<Value> {
-  const [{past, future}, setStacks] = useState<Stacks<Value>>({
-    past: [],
-    future: [],
-  });
+  const [stacks, setStacks] = useState<Stacks<Value>>({past: [], future: []});
 
   const applyEdit = useCallback(
     (nextValue: Value) => {
-      setStacks(stacks => ({
-        past: [...stacks.past, value].slice(-MAX_UNDO_STEPS),
+      const step = {before: value, after: nextValue};
+      setStacks(({past}) => ({
+        past: [...past, step].slice(-MAX_UNDO_STEPS),
         future: [],
       }));
       applyValue(nextValue);
@@ -35,19 +43,27 @@ export function useUndoHistory<Value>(
     [applyValue, value],
   );
 
-  function undo(): void {
-    if (past.length > 0) {
-      setStacks({past: past.slice(0, -1), future: [value, ...future]});
-      applyValue(past[past.length - 1]);
+  function revertLastStep(
+    source: keyof Stacks<Value>,
+    target: keyof Stacks<Value>,
+  ): void {
+    const steps = stacks[source];
+    if (steps.length === 0) {
+      return;
     }
+    const nextStacks = {...stacks, [source]: steps.slice(0, -1)};
+    const nextValue = revertStep(steps[steps.length - 1]);
+    if (nextValue !== null) {
+      nextStacks[target] = [...stacks[target], {before: value, after: nextValue}];
+      applyValue(nextValue);
+    }
+    setStacks(nextStacks);
   }
 
-  function redo(): void {
-    if (future.length > 0) {
-      setStacks({past: [...past, value], future: future.slice(1)});
-      applyValue(future[0]);
-    }
-  }
-
-  return {past, future, applyEdit, undo, redo};
+  return {
+    ...stacks,
+    applyEdit,
+    undo: () => revertLastStep('past', 'future'),
+    redo: () => revertLastStep('future', 'past'),
+  };
 }
