@@ -1,0 +1,111 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
+import Animated, {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {Touchable, type Tone} from '../../../components';
+import type {Move} from '../../../domain/move/types';
+import type {TimeSpan} from '../../../domain/routine/types';
+import {RADIUS} from '../../../utils/sizes';
+import {MoveCover} from '../../../widgets/MoveCover';
+import {CanvasText} from './CanvasText';
+import {LANE_INSET} from './layout';
+import {getSpanStyle, getSpanWidth} from './TimeLayer';
+import type {TimeAxis} from './useRenderWindow';
+
+const MIN_LABELLED_WIDTH = 30;
+const MIN_DETAILED_WIDTH = 120;
+const MAX_LABEL_WIDTH = 240;
+
+interface StickyLabelProps extends TimeSpan {
+  axis: TimeAxis;
+  style: ViewStyle;
+  children: ReactNode;
+}
+
+/** Stays at the viewport's left edge while its block scrolls past. */
+function StickyLabel({startMs, endMs, axis: {zoom, scrollX}, style, children}: StickyLabelProps): ReactElement {
+  const labelWidth = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => {
+    const blockLeft = (startMs / 1000) * zoom.get();
+    const blockWidth = ((endMs - startMs) / 1000) * zoom.get();
+    const maxOffset = Math.max(0, blockWidth - labelWidth.get());
+    return {transform: [{translateX: clamp(scrollX.get() - blockLeft, 0, maxOffset)}]};
+  });
+  return (
+    <View aria-hidden style={[styles.stickyTrack, getSpanStyle({startMs, endMs}), style]}>
+      <Animated.View
+        onLayout={event => labelWidth.set(event.nativeEvent.layout.width)}
+        style={[styles.stickyLabel, offsetStyle]}>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+export interface BlockPlacement {
+  /** The part of the block that is inside the render window. */
+  mountedStartMs: number;
+  mountedEndMs: number;
+  zoomLevel: number;
+  axis: TimeAxis;
+}
+
+interface BlockProps extends TimeSpan, BlockPlacement {
+  top: number;
+  height: number;
+  color: string;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  move?: Move;
+  accessibleLabel: string;
+  onPress(): void;
+}
+
+/** A section, clip or cue, labelled in as much detail as its width allows. */
+export function Block(props: BlockProps): ReactElement {
+  const {startMs, endMs, title, subtitle, tone, move, axis, onPress} = props;
+  const width = getSpanWidth({startMs, endMs}, props.zoomLevel);
+  const rowStyle = {top: props.top, height: props.height};
+  const isDetailed = width >= MIN_DETAILED_WIDTH;
+  return (
+    <>
+      <Touchable
+        aria-label={props.accessibleLabel}
+        onPress={onPress}
+        style={[getSpanStyle({startMs: props.mountedStartMs, endMs: props.mountedEndMs}), rowStyle]}>
+        <View style={[styles.fill, {backgroundColor: props.color}]}>
+          {!isDetailed && width >= MIN_LABELLED_WIDTH && (
+            <CanvasText variant="label" tone={tone} numberOfLines={width < 2 * MIN_LABELLED_WIDTH ? 1 : 2} style={styles.compactTitle}>
+              {title}
+            </CanvasText>
+          )}
+        </View>
+      </Touchable>
+      {isDetailed && (
+        <StickyLabel startMs={startMs} endMs={endMs} axis={axis} style={rowStyle}>
+          {move?.coverPath !== undefined && <MoveCover move={move} style={styles.cover} />}
+          <View style={styles.titles}>
+            <CanvasText variant="label" tone={tone} style={styles.title}>{title}</CanvasText>
+            {subtitle !== undefined && <CanvasText tone={tone}>{subtitle}</CanvasText>}
+          </View>
+        </StickyLabel>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {
+    flex: 1,
+    justifyContent: 'center',
+    marginVertical: LANE_INSET,
+    marginRight: 1,
+    borderRadius: RADIUS.sm,
+  },
+  compactTitle: {paddingLeft: 5, paddingRight: 2},
+  stickyTrack: {maxWidth: MAX_LABEL_WIDTH, flexDirection: 'row', pointerEvents: 'none'},
+  stickyLabel: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},
+  cover: {width: 38, height: 38, borderRadius: 6},
+  titles: {flexShrink: 1, paddingHorizontal: 5},
+  title: {fontSize: 12},
+});

@@ -1,0 +1,112 @@
+import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {
+  cancelAnimation,
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import type {Playback} from '../../../widgets/Player';
+
+// Zoom is in pixels per second. The limits are powers of two from the default.
+export const DEFAULT_ZOOM = 40;
+export const MIN_ZOOM = 2.5;
+export const MAX_ZOOM = 320;
+const ZOOM_STEPS_PER_PIXEL = 8;
+const SCRUB_SEEK_INTERVAL_MS = 100;
+const SETTLE_MS = 50;
+
+/** The playhead is fixed on screen, and the content scrolls under it. */
+export interface Viewport {
+  zoom: SharedValue<number>;
+  /** The time under the playhead: `scrubMs` during a scrub, else the clock. */
+  playheadMs: DerivedValue<number>;
+  scrubMs: SharedValue<number>;
+  isScrubbing: SharedValue<boolean>;
+  /** False during a scrub, and for the touch that ended it. */
+  isSettled(): boolean;
+  /** These three are worklets. */
+  setZoom(pixelsPerSecond: number): void;
+  beginScrub(): void;
+  endScrub(): void;
+}
+
+export function useViewport({clock, pause, seekTo, isPlaying}: Playback): Viewport {
+  const {positionMs} = clock;
+  const zoom = useSharedValue(DEFAULT_ZOOM);
+  const scrubMs = useSharedValue(0);
+  const isScrubbing = useSharedValue(false);
+  const scrubCount = useSharedValue(0);
+  const lastSeekTimestampMs = useSharedValue(0);
+  const scrubEndTimestampRef = useRef(0);
+  const playheadMs = useDerivedValue(() =>
+    isScrubbing.get() ? scrubMs.get() : positionMs.get(),
+  );
+
+  const setZoom = useCallback(
+    (pixelsPerSecond: number) => {
+      'worklet';
+      // `TimeLayer` multiplies any rounding of its width, so keep it a short binary fraction.
+      const stepCount = Math.round(pixelsPerSecond * ZOOM_STEPS_PER_PIXEL);
+      zoom.set(clamp(stepCount / ZOOM_STEPS_PER_PIXEL, MIN_ZOOM, MAX_ZOOM));
+    },
+    [zoom],
+  );
+
+  const beginScrub = useCallback(() => {
+    'worklet';
+    scrubMs.set(playheadMs.get());
+    scrubCount.set(scrubCount.get() + 1);
+    isScrubbing.set(true);
+    scheduleOnRN(pause);
+  }, [isScrubbing, pause, playheadMs, scrubCount, scrubMs]);
+
+  const commitScrub = useCallback(
+    (targetMs: number, scrubNumber: number) => {
+      // Another scrub may have begun while this call was queued.
+      if (scrubNumber === scrubCount.get()) {
+        seekTo(Math.round(targetMs));
+        isScrubbing.set(false);
+        scrubEndTimestampRef.current = Date.now();
+      }
+    },
+    [isScrubbing, scrubCount, seekTo],
+  );
+
+  const endScrub = useCallback(() => {
+    'worklet';
+    scheduleOnRN(commitScrub, scrubMs.get(), scrubCount.get());
+  }, [commitScrub, scrubCount, scrubMs]);
+
+  const isSettled = useCallback(
+    () => !isScrubbing.get() && Date.now() - scrubEndTimestampRef.current > SETTLE_MS,
+    [isScrubbing],
+  );
+
+  useAnimatedReaction(
+    () => scrubMs.get(),
+    targetMs => {
+      const elapsedMs = Date.now() - lastSeekTimestampMs.get();
+      if (isScrubbing.get() && elapsedMs >= SCRUB_SEEK_INTERVAL_MS) {
+        lastSeekTimestampMs.set(Date.now());
+        scheduleOnRN(seekTo, Math.round(targetMs));
+      }
+    },
+    [seekTo],
+  );
+
+  useEffect(() => {
+    if (isPlaying) {
+      cancelAnimation(scrubMs);
+      isScrubbing.set(false);
+    }
+  }, [isPlaying, isScrubbing, scrubMs]);
+
+  return useMemo(
+    () => ({zoom, playheadMs, scrubMs, isScrubbing, isSettled, setZoom, beginScrub, endScrub}),
+    [zoom, playheadMs, scrubMs, isScrubbing, isSettled, setZoom, beginScrub, endScrub],
+  );
+}
