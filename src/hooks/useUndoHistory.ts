@@ -54,7 +54,10 @@ export function useUndoHistory<Value>(
     const nextStacks = {...stacks, [source]: steps.slice(0, -1)};
     const nextValue = revertStep(steps[steps.length - 1]);
     if (nextValue !== null) {
-      nextStacks[target] = [...stacks[target], {before: value, after: nextValue}];
+      nextStacks[target] = [
+        ...stacks[target],
+        {before: value, after: nextValue},
+      ];
       applyValue(nextValue);
     }
     setStacks(nextStacks);

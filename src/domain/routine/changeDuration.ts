@@ -15,10 +15,15 @@ interface DurationChange {
 }
 
 /** Count notes past the end move to the last millisecond, so no text is lost. */
-export function changeDuration(routine: Routine, durationMs: number): DurationChange {
+export function changeDuration(
+  routine: Routine,
+  durationMs: number,
+): DurationChange {
   const clips = routine.clips.filter(clip => clip.startMs < durationMs);
   const cues = routine.cues.filter(cue => cue.atMs < durationMs);
-  const sections = routine.sections.filter(section => section.startMs < durationMs);
+  const sections = routine.sections.filter(
+    section => section.startMs < durationMs,
+  );
   return {
     routine: {
       ...routine,
@@ -37,7 +42,8 @@ export function changeDuration(routine: Routine, durationMs: number): DurationCh
       shortenedClips: clips.filter(clip => clip.endMs > durationMs).length,
       removedCues: routine.cues.length - cues.length,
       removedSections: routine.sections.length - sections.length,
-      movedNotes: routine.countNotes.filter(note => note.atMs >= durationMs).length,
+      movedNotes: routine.countNotes.filter(note => note.atMs >= durationMs)
+        .length,
     },
   };
 }

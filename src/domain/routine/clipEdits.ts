@@ -1,8 +1,19 @@
 import sortBy from 'lodash/sortBy';
 import {snapToCount} from '../count/snapToCount';
 import type {Move} from '../move/types';
-import {getBeatLengthMs, getSectionAt, measureCounts, moveSpan, offsetByCounts} from './countSpans';
-import {acceptEdit, refuseEdit, upsertById, type EditResult} from './editResult';
+import {
+  getBeatLengthMs,
+  getSectionAt,
+  measureCounts,
+  moveSpan,
+  offsetByCounts,
+} from './countSpans';
+import {
+  acceptEdit,
+  refuseEdit,
+  upsertById,
+  type EditResult,
+} from './editResult';
 import {getMovePhrase, getPhraseRate} from './fitClip';
 import type {Routine, TimelineClip, TimeSpan} from './types';
 import {validateClip} from './validateTimeline';
@@ -32,7 +43,10 @@ export function listTrackClips(
   clips: readonly TimelineClip[],
   track: number,
 ): TimelineClip[] {
-  return sortBy(clips.filter(clip => clip.track === track), 'startMs');
+  return sortBy(
+    clips.filter(clip => clip.track === track),
+    'startMs',
+  );
 }
 
 function findGap(
@@ -79,7 +93,12 @@ export function addMoveClip(
   const lengthMs = Math.min(phrase.lengthMs, phrase.lapLengthMs);
   return insertClip(
     routine,
-    {id, moveId: move.id, track, startMs: snapToCount(routine.sections, startMs)},
+    {
+      id,
+      moveId: move.id,
+      track,
+      startMs: snapToCount(routine.sections, startMs),
+    },
     clipStartMs => {
       const section = getSectionAt(routine.sections, clipStartMs);
       return Number.isFinite(lengthMs)

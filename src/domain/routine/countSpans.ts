@@ -19,7 +19,10 @@ export function measureCounts(
   let total = 0;
   for (let index = 0; index < sections.length; index += 1) {
     const startMs = Math.max(span.startMs, sections[index].startMs);
-    const endMs = Math.min(span.endMs, sections[index + 1]?.startMs ?? Infinity);
+    const endMs = Math.min(
+      span.endMs,
+      sections[index + 1]?.startMs ?? Infinity,
+    );
     total += Math.max(0, endMs - startMs) / getBeatLengthMs(sections[index]);
   }
   return total;

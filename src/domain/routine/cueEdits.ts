@@ -1,5 +1,10 @@
 import {offsetByCounts} from './countSpans';
-import {acceptEdit, refuseEdit, upsertById, type EditResult} from './editResult';
+import {
+  acceptEdit,
+  refuseEdit,
+  upsertById,
+  type EditResult,
+} from './editResult';
 import type {Cue, Routine} from './types';
 import {validateCue} from './validateTimeline';
 
@@ -12,10 +17,17 @@ export function putCue(routine: Routine, cue: Cue): EditResult {
 }
 
 export function removeCue(routine: Routine, cueId: string): EditResult {
-  return acceptEdit({...routine, cues: routine.cues.filter(cue => cue.id !== cueId)});
+  return acceptEdit({
+    ...routine,
+    cues: routine.cues.filter(cue => cue.id !== cueId),
+  });
 }
 
-export function shiftCue(routine: Routine, cue: Cue, countOffset: number): EditResult {
+export function shiftCue(
+  routine: Routine,
+  cue: Cue,
+  countOffset: number,
+): EditResult {
   const atMs = offsetByCounts(routine.sections, cue.atMs, countOffset);
   return atMs === cue.atMs
     ? refuseEdit('cueOutOfRange')

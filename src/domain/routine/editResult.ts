@@ -2,14 +2,10 @@ import type {Routine} from './types';
 import type {TimelineViolation} from './validateTimeline';
 
 /** Each reason has a message under `timeline.violation`. */
-export type EditRefusal =
-  | TimelineViolation
-  | 'trackFull'
-  | 'lastTrack';
+export type EditRefusal = TimelineViolation | 'trackFull' | 'lastTrack';
 
 export type EditResult =
-  | {ok: true; routine: Routine}
-  | {ok: false; reason: EditRefusal};
+  {ok: true; routine: Routine} | {ok: false; reason: EditRefusal};
 
 export function acceptEdit(routine: Routine): EditResult {
   return {ok: true, routine};

@@ -1,4 +1,8 @@
-import {getBeatPosition, getCountNumber, getStepTimeMs} from '../count/beatMath';
+import {
+  getBeatPosition,
+  getCountNumber,
+  getStepTimeMs,
+} from '../count/beatMath';
 import {getSectionEndMs} from '../count/eights';
 import type {CountSection} from '../count/types';
 import {findPrimarySection} from '../move/moveBpm';
@@ -52,7 +56,8 @@ function findPhraseStartMs(
   const beatsUntilOne =
     (section.beatsPerCount + 1 - getCountNumber(section, firstBeatIndex)) %
     section.beatsPerCount;
-  const lastBeatPosition = getBeatPosition(section, endMs) - TRIM_TOLERANCE_BEATS;
+  const lastBeatPosition =
+    getBeatPosition(section, endMs) - TRIM_TOLERANCE_BEATS;
   const beatIndex = [firstBeatIndex + beatsUntilOne, firstBeatIndex].find(
     candidate => candidate < lastBeatPosition,
   );
@@ -70,7 +75,8 @@ export function getMovePhrase(move: Move): MovePhrase {
   const sectionEndMs = getSectionEndMs(move.sections, sectionIndex, outMs);
   const startMs = findPhraseStartMs(section, move.inMs, sectionEndMs);
   const beatLengthMs = getBeatLengthMs(section);
-  const beatCount = (sectionEndMs - startMs) / beatLengthMs + TRIM_TOLERANCE_BEATS;
+  const beatCount =
+    (sectionEndMs - startMs) / beatLengthMs + TRIM_TOLERANCE_BEATS;
   const cycleCount = Math.max(1, Math.floor(beatCount / section.beatsPerCount));
   return {
     startMs,
@@ -80,7 +86,10 @@ export function getMovePhrase(move: Move): MovePhrase {
   };
 }
 
-export function getPhraseRate(phrase: MovePhrase, section: CountSection): number {
+export function getPhraseRate(
+  phrase: MovePhrase,
+  section: CountSection,
+): number {
   return phrase.bpm !== undefined && section.kind === 'counted'
     ? getFitRate(section.bpm, phrase.bpm)
     : 1;
@@ -115,7 +124,12 @@ function splitByTempo(
       const beatLengthMs = 60_000 / phrase.bpm;
       elapsedMs = Math.round(elapsedMs / beatLengthMs) * beatLengthMs;
     }
-    spans.push({startMs, endMs, elapsedMs, rate: getPhraseRate(phrase, section)});
+    spans.push({
+      startMs,
+      endMs,
+      elapsedMs,
+      rate: getPhraseRate(phrase, section),
+    });
   });
   return spans;
 }
@@ -135,7 +149,8 @@ function splitByLap(span: TempoSpan, phrase: MovePhrase): ClipSegment[] {
         : Math.max(0, elapsedMs - lapIndex * phrase.lapLengthMs);
     const isHeld = offsetMs >= playedLengthMs - ROUNDING_TOLERANCE_MS;
     const endOffsetMs = isHeld ? phrase.lapLengthMs : playedLengthMs;
-    const boundaryMs = startMs + Math.round((endOffsetMs - offsetMs) / span.rate);
+    const boundaryMs =
+      startMs + Math.round((endOffsetMs - offsetMs) / span.rate);
     const endMs =
       boundaryMs < span.endMs - ROUNDING_TOLERANCE_MS ? boundaryMs : span.endMs;
     segments.push({
@@ -170,6 +185,9 @@ export function getSourcePositionMs(
   segment: ClipSegment,
   positionMs: number,
 ): number {
-  const clampedMs = Math.min(Math.max(positionMs, segment.startMs), segment.endMs);
+  const clampedMs = Math.min(
+    Math.max(positionMs, segment.startMs),
+    segment.endMs,
+  );
   return segment.sourceStartMs + (clampedMs - segment.startMs) * segment.rate;
 }

@@ -23,11 +23,19 @@ interface DragBounds {
   trackCount: number;
 }
 
-export function getClipItem({id, track, startMs, endMs}: TimelineClip): LaneItem {
+export function getClipItem({
+  id,
+  track,
+  startMs,
+  endMs,
+}: TimelineClip): LaneItem {
   return {kind: 'clip', id, lane: track, startMs, endMs};
 }
 
-export function getCueItem({id, atMs, durationMs}: Cue, lane: number): LaneItem {
+export function getCueItem(
+  {id, atMs, durationMs}: Cue,
+  lane: number,
+): LaneItem {
   return {kind: 'cue', id, lane, startMs: atMs, endMs: atMs + durationMs};
 }
 
@@ -40,7 +48,10 @@ export function findHandleAt(
   'worklet';
   const insideMs = Math.min(handleLengthMs, item.endMs - item.startMs) / 4;
   const outsideMs = handleLengthMs - insideMs;
-  if (positionMs < item.startMs - outsideMs || positionMs > item.endMs + outsideMs) {
+  if (
+    positionMs < item.startMs - outsideMs ||
+    positionMs > item.endMs + outsideMs
+  ) {
     return null;
   }
   if (positionMs < item.startMs + insideMs) {

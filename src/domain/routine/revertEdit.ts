@@ -9,7 +9,11 @@ interface RoutineEdit {
 }
 
 /** Returns `before`, unless the value has changed again since the edit. */
-function revertValue<Value>(current: Value, before: Value, after: Value): Value {
+function revertValue<Value>(
+  current: Value,
+  before: Value,
+  after: Value,
+): Value {
   return isEqual(current, after) ? before : current;
 }
 
@@ -46,7 +50,8 @@ export function revertEdit(
 
   // Detected counts describe one music file, so they are reverted with it.
   const areCountsReverted =
-    (before.musicPath !== after.musicPath && current.countSource === 'detected') ||
+    (before.musicPath !== after.musicPath &&
+      current.countSource === 'detected') ||
     (!isEqual(before.sections, after.sections) &&
       isEqual(current.sections, after.sections));
   const {sections, countSource} = areCountsReverted ? before : current;
@@ -62,7 +67,11 @@ export function revertEdit(
       hasMove(clip.moveId),
     ),
     cues: revertItems(current.cues, before.cues, after.cues),
-    countNotes: revertItems(current.countNotes, before.countNotes, after.countNotes),
+    countNotes: revertItems(
+      current.countNotes,
+      before.countNotes,
+      after.countNotes,
+    ),
   };
 
   const hasChanges = Object.entries(changes).some(
@@ -71,7 +80,9 @@ export function revertEdit(
   const isMusicDurationStale =
     changes.musicPath !== current.musicPath &&
     changes.musicDurationMs !== before.musicDurationMs;
-  return hasChanges && !isMusicDurationStale && validateTimeline(changes) === null
+  return hasChanges &&
+    !isMusicDurationStale &&
+    validateTimeline(changes) === null
     ? {...current, ...changes}
     : null;
 }

@@ -7,7 +7,11 @@ export function addTrack(routine: Routine): EditResult {
     : acceptEdit({...routine, trackNames: [...routine.trackNames, '']});
 }
 
-export function renameTrack(routine: Routine, track: number, name: string): EditResult {
+export function renameTrack(
+  routine: Routine,
+  track: number,
+  name: string,
+): EditResult {
   return acceptEdit({
     ...routine,
     trackNames: routine.trackNames.map((currentName, index) =>
@@ -26,6 +30,8 @@ export function removeTrack(routine: Routine, track: number): EditResult {
     trackNames: routine.trackNames.filter((_name, index) => index !== track),
     clips: routine.clips
       .filter(clip => clip.track !== track)
-      .map(clip => (clip.track > track ? {...clip, track: clip.track - 1} : clip)),
+      .map(clip =>
+        clip.track > track ? {...clip, track: clip.track - 1} : clip,
+      ),
   });
 }

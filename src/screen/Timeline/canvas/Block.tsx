@@ -1,6 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
-import Animated, {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {Touchable, type Tone} from '../../../components';
 import type {Move} from '../../../domain/move/types';
 import type {TimeSpan} from '../../../domain/routine/types';
@@ -22,16 +26,26 @@ interface StickyLabelProps extends TimeSpan {
 }
 
 /** Stays at the viewport's left edge while its block scrolls past. */
-function StickyLabel({startMs, endMs, axis: {zoom, scrollX}, style, children}: StickyLabelProps): ReactElement {
+function StickyLabel({
+  startMs,
+  endMs,
+  axis: {zoom, scrollX},
+  style,
+  children,
+}: StickyLabelProps): ReactElement {
   const labelWidth = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => {
     const blockLeft = (startMs / 1000) * zoom.get();
     const blockWidth = ((endMs - startMs) / 1000) * zoom.get();
     const maxOffset = Math.max(0, blockWidth - labelWidth.get());
-    return {transform: [{translateX: clamp(scrollX.get() - blockLeft, 0, maxOffset)}]};
+    return {
+      transform: [{translateX: clamp(scrollX.get() - blockLeft, 0, maxOffset)}],
+    };
   });
   return (
-    <View aria-hidden style={[styles.stickyTrack, getSpanStyle({startMs, endMs}), style]}>
+    <View
+      aria-hidden
+      style={[styles.stickyTrack, getSpanStyle({startMs, endMs}), style]}>
       <Animated.View
         onLayout={event => labelWidth.set(event.nativeEvent.layout.width)}
         style={[styles.stickyLabel, offsetStyle]}>
@@ -72,21 +86,41 @@ export function Block(props: BlockProps): ReactElement {
       <Touchable
         aria-label={props.accessibleLabel}
         onPress={onPress}
-        style={[getSpanStyle({startMs: props.mountedStartMs, endMs: props.mountedEndMs}), rowStyle]}>
+        style={[
+          getSpanStyle({
+            startMs: props.mountedStartMs,
+            endMs: props.mountedEndMs,
+          }),
+          rowStyle,
+        ]}>
         <View style={[styles.fill, {backgroundColor: props.color}]}>
           {!isDetailed && width >= MIN_LABELLED_WIDTH && (
-            <CanvasText variant="label" tone={tone} numberOfLines={width < 2 * MIN_LABELLED_WIDTH ? 1 : 2} style={styles.compactTitle}>
+            <CanvasText
+              variant="label"
+              tone={tone}
+              numberOfLines={width < 2 * MIN_LABELLED_WIDTH ? 1 : 2}
+              style={styles.compactTitle}>
               {title}
             </CanvasText>
           )}
         </View>
       </Touchable>
       {isDetailed && (
-        <StickyLabel startMs={startMs} endMs={endMs} axis={axis} style={rowStyle}>
-          {move?.coverPath !== undefined && <MoveCover move={move} style={styles.cover} />}
+        <StickyLabel
+          startMs={startMs}
+          endMs={endMs}
+          axis={axis}
+          style={rowStyle}>
+          {move?.coverPath !== undefined && (
+            <MoveCover move={move} style={styles.cover} />
+          )}
           <View style={styles.titles}>
-            <CanvasText variant="label" tone={tone} style={styles.title}>{title}</CanvasText>
-            {subtitle !== undefined && <CanvasText tone={tone}>{subtitle}</CanvasText>}
+            <CanvasText variant="label" tone={tone} style={styles.title}>
+              {title}
+            </CanvasText>
+            {subtitle !== undefined && (
+              <CanvasText tone={tone}>{subtitle}</CanvasText>
+            )}
           </View>
         </StickyLabel>
       )}
@@ -103,8 +137,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   compactTitle: {paddingLeft: 5, paddingRight: 2},
-  stickyTrack: {maxWidth: MAX_LABEL_WIDTH, flexDirection: 'row', pointerEvents: 'none'},
-  stickyLabel: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},
+  stickyTrack: {
+    maxWidth: MAX_LABEL_WIDTH,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  stickyLabel: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+  },
   cover: {width: 38, height: 38, borderRadius: 6},
   titles: {flexShrink: 1, paddingHorizontal: 5},
   title: {fontSize: 12},

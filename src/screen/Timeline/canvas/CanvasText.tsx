@@ -4,7 +4,10 @@ import {AppText} from '../../../components';
 import {MAX_FONT_SCALE} from './layout';
 
 /** Small, single-line text for the timeline's fixed-height rows. */
-export function CanvasText({style, ...textProps}: ComponentProps<typeof AppText>): ReactElement {
+export function CanvasText({
+  style,
+  ...textProps
+}: ComponentProps<typeof AppText>): ReactElement {
   return (
     <AppText
       variant="caption"

@@ -3,23 +3,26 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAnimatedReaction, type DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {CountSection} from '../../../domain/count/types';
 import type {LaneItem} from '../../../domain/routine/laneItems';
+import type {RoutineTiming} from '../../../domain/workbook/sheet/grid';
 import {createStylesHook} from '../../../hooks/createStylesHook';
 import {RADIUS, SPACING} from '../../../utils/sizes';
-import {describeItemTiming} from '../describeTiming';
+import {describeTiming} from '../describeTiming';
 import {CanvasText} from './CanvasText';
 import {getLaneTop} from './layout';
 
 const DISTANCE_ABOVE_LANE = 36;
 
 interface DragReadoutProps {
-  sections: readonly CountSection[];
+  timing: RoutineTiming;
   preview: DerivedValue<LaneItem | null>;
 }
 
 /** Names the count that a dragged item would be dropped on, above the finger. */
-export function DragReadout({sections, preview}: DragReadoutProps): ReactElement | null {
+export function DragReadout({
+  timing,
+  preview,
+}: DragReadoutProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const [item, setItem] = useState<LaneItem | null>(null);
@@ -38,8 +41,14 @@ export function DragReadout({sections, preview}: DragReadoutProps): ReactElement
   );
 
   return item ? (
-    <View style={[styles.readout, {top: getLaneTop(item.lane) - DISTANCE_ABOVE_LANE}]}>
-      <CanvasText variant="label" tone="onChart">{describeItemTiming(sections, item, t)}</CanvasText>
+    <View
+      style={[
+        styles.readout,
+        {top: getLaneTop(item.lane) - DISTANCE_ABOVE_LANE},
+      ]}>
+      <CanvasText variant="label" tone="onChart">
+        {describeTiming(timing, item, t)}
+      </CanvasText>
     </View>
   ) : null;
 }

@@ -6,7 +6,12 @@ import {getTrackName} from '../../../domain/routine/labels';
 import {createStylesHook} from '../../../hooks/createStylesHook';
 import {usePalette} from '../../../hooks/usePalette';
 import {CanvasText} from './CanvasText';
-import {GUTTER_WIDTH, LANE_HEIGHT, MUSIC_ROW_HEIGHT, SECTION_ROW_HEIGHT} from './layout';
+import {
+  GUTTER_WIDTH,
+  LANE_HEIGHT,
+  MUSIC_ROW_HEIGHT,
+  SECTION_ROW_HEIGHT,
+} from './layout';
 
 interface RowLabelProps {
   icon: IconName;
@@ -19,7 +24,11 @@ function RowLabel({icon, label, color}: RowLabelProps): ReactElement {
   return (
     <>
       <Icon name={icon} size={16} tone="textMuted" color={color} />
-      <CanvasText tone="textMuted" align="center" numberOfLines={2} style={styles.label}>
+      <CanvasText
+        tone="textMuted"
+        align="center"
+        numberOfLines={2}
+        style={styles.label}>
         {label}
       </CanvasText>
     </>
@@ -33,7 +42,12 @@ interface GutterProps {
   onPressTrack(track: number): void;
 }
 
-export function Gutter({trackNames, activeTrack, onPressMusic, onPressTrack}: GutterProps): ReactElement {
+export function Gutter({
+  trackNames,
+  activeTrack,
+  onPressMusic,
+  onPressTrack,
+}: GutterProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -54,7 +68,11 @@ export function Gutter({trackNames, activeTrack, onPressMusic, onPressTrack}: Gu
             aria-label={t('timeline.trackOptions', {name})}
             onPress={() => onPressTrack(track)}
             style={[styles.cell, isActive && styles.activeCell]}>
-            <RowLabel icon={isActive ? 'eye' : 'circle-medium'} label={name} color={palette.chart[track]} />
+            <RowLabel
+              icon={isActive ? 'eye' : 'circle-medium'}
+              label={name}
+              color={palette.chart[track]}
+            />
           </Touchable>
         );
       })}

@@ -3,10 +3,16 @@ import {useTranslation} from 'react-i18next';
 import type {CountSection} from '../../../domain/count/types';
 import {formatDuration} from '../../../domain/formatDuration';
 import {getCueText} from '../../../domain/routine/labels';
-import {MAX_TRACK_COUNT, type Cue, type TimelineClip} from '../../../domain/routine/types';
+import {getClipItem, getCueItem} from '../../../domain/routine/laneItems';
+import {
+  MAX_TRACK_COUNT,
+  type Cue,
+  type TimelineClip,
+} from '../../../domain/routine/types';
+import type {RoutineTiming} from '../../../domain/workbook/sheet/grid';
 import {usePalette} from '../../../hooks/usePalette';
 import {useAppSelector} from '../../../hooks/useStore';
-import {describeLength, describePosition} from '../describeTiming';
+import {describeLength, describeTiming} from '../describeTiming';
 import {Block, type BlockPlacement} from './Block';
 import {getLaneTop, LANE_HEIGHT, SECTION_ROW_HEIGHT} from './layout';
 
@@ -26,7 +32,9 @@ export const SectionBlock = memo(function SectionBlockView({
   const {t} = useTranslation();
   const palette = usePalette();
   const isRest = section.kind === 'rest';
-  const tempo = isRest ? t('timeline.rest') : t('common.bpmValue', {bpm: section.bpm});
+  const tempo = isRest
+    ? t('timeline.rest')
+    : t('common.bpmValue', {bpm: section.bpm});
   const title = section.name ? `${section.name} · ${tempo}` : tempo;
   return (
     <Block
@@ -37,21 +45,24 @@ export const SectionBlock = memo(function SectionBlockView({
       color={isRest ? palette.surfaceMuted : palette.accentSoft}
       tone={isRest ? 'textMuted' : 'accent'}
       title={title}
-      accessibleLabel={t('timeline.sectionLabel', {title, time: formatDuration(section.startMs)})}
+      accessibleLabel={t('timeline.sectionLabel', {
+        title,
+        time: formatDuration(section.startMs),
+      })}
       onPress={() => onPress(section.startMs)}
     />
   );
 });
 
 interface LaneBlockProps extends BlockPlacement {
-  sections: readonly CountSection[];
+  timing: RoutineTiming;
   onPress(itemId: string): void;
 }
 
 export const ClipBlock = memo(function ClipBlockView({
   clip,
   trackName,
-  sections,
+  timing,
   onPress,
   ...placement
 }: LaneBlockProps & {clip: TimelineClip; trackName: string}): ReactElement {
@@ -59,7 +70,7 @@ export const ClipBlock = memo(function ClipBlockView({
   const palette = usePalette();
   const move = useAppSelector(state => state.moves[clip.moveId]);
   const name = move?.name ?? t('timeline.missingMove');
-  const length = describeLength(sections, clip, t);
+  const item = getClipItem(clip);
   return (
     <Block
       {...placement}
@@ -70,9 +81,11 @@ export const ClipBlock = memo(function ClipBlockView({
       color={palette.chart[clip.track]}
       tone="onChart"
       title={name}
-      subtitle={length}
+      subtitle={describeLength(timing, item, t)}
       move={move}
-      accessibleLabel={[name, trackName, describePosition(sections, clip.startMs, t), length].join(', ')}
+      accessibleLabel={[name, trackName, describeTiming(timing, item, t)].join(
+        ', ',
+      )}
       onPress={() => onPress(clip.id)}
     />
   );
@@ -81,7 +94,7 @@ export const ClipBlock = memo(function ClipBlockView({
 export const CueBlock = memo(function CueBlockView({
   cue,
   lane,
-  sections,
+  timing,
   onPress,
   ...placement
 }: LaneBlockProps & {cue: Cue; lane: number}): ReactElement {
@@ -98,7 +111,10 @@ export const CueBlock = memo(function CueBlockView({
       color={palette.chart[MAX_TRACK_COUNT]}
       tone="onChart"
       title={text}
-      accessibleLabel={t('timeline.cueLabel', {text, position: describePosition(sections, cue.atMs, t)})}
+      accessibleLabel={t('timeline.cueLabel', {
+        text,
+        position: describeTiming(timing, getCueItem(cue, lane), t),
+      })}
       onPress={() => onPress(cue.id)}
     />
   );

@@ -17,7 +17,10 @@ interface LaneBackgroundsProps {
 }
 
 /** The rows' dividers, and a hint in each empty row. */
-export function LaneBackgrounds({routine, onPressLane}: LaneBackgroundsProps): ReactElement {
+export function LaneBackgrounds({
+  routine,
+  onPressLane,
+}: LaneBackgroundsProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
@@ -25,21 +28,34 @@ export function LaneBackgrounds({routine, onPressLane}: LaneBackgroundsProps): R
 
   function getHint(lane: number): string {
     if (lane !== cueLane) {
-      return routine.clips.some(clip => clip.track === lane) ? '' : t('timeline.hints.noClips');
+      return routine.clips.some(clip => clip.track === lane)
+        ? ''
+        : t('timeline.hints.noClips');
     }
-    return routine.cues.length > 0 ? '' : t(isPro ? 'timeline.hints.noCues' : 'timeline.hints.cuesLocked');
+    return routine.cues.length > 0
+      ? ''
+      : t(isPro ? 'timeline.hints.noCues' : 'timeline.hints.cuesLocked');
   }
 
   return (
     <>
       <View style={[styles.row, styles.musicRow]}>
         {routine.musicPath === undefined && (
-          <CanvasText tone="textMuted" style={styles.hint}>{t('routines.noMusic')}</CanvasText>
+          <CanvasText tone="textMuted" style={styles.hint}>
+            {t('routines.noMusic')}
+          </CanvasText>
         )}
       </View>
       {range(cueLane + 1).map(lane => (
-        <Pressable key={lane} accessible={false} tabIndex={-1} onPress={() => onPressLane(lane)} style={styles.row}>
-          <CanvasText tone="textMuted" numberOfLines={2} style={styles.hint}>{getHint(lane)}</CanvasText>
+        <Pressable
+          key={lane}
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onPressLane(lane)}
+          style={styles.row}>
+          <CanvasText tone="textMuted" numberOfLines={2} style={styles.hint}>
+            {getHint(lane)}
+          </CanvasText>
         </Pressable>
       ))}
     </>
@@ -47,7 +63,15 @@ export function LaneBackgrounds({routine, onPressLane}: LaneBackgroundsProps): R
 }
 
 const useStyles = createStylesHook(palette => ({
-  row: {height: LANE_HEIGHT, justifyContent: 'center', borderBottomWidth: 1, borderColor: palette.surface},
+  row: {
+    height: LANE_HEIGHT,
+    justifyContent: 'center',
+    borderBottomWidth: 1,
+    borderColor: palette.surface,
+  },
   musicRow: {marginTop: SECTION_ROW_HEIGHT, height: MUSIC_ROW_HEIGHT},
-  hint: {marginLeft: `${PLAYHEAD_FRACTION * 100}%`, paddingHorizontal: SPACING.md},
+  hint: {
+    marginLeft: `${PLAYHEAD_FRACTION * 100}%`,
+    paddingHorizontal: SPACING.md,
+  },
 }));

@@ -4,7 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {getSectionEndMs} from '../../../domain/count/eights';
 import {getTrackName} from '../../../domain/routine/labels';
-import {getClipItem, getCueItem, type LaneItem} from '../../../domain/routine/laneItems';
+import {
+  getClipItem,
+  getCueItem,
+  type LaneItem,
+} from '../../../domain/routine/laneItems';
 import type {Routine, TimeSpan} from '../../../domain/routine/types';
 import {doSpansOverlap} from '../../../domain/routine/validateTimeline';
 import type {BlockPlacement} from './Block';
@@ -45,15 +49,28 @@ export function Lanes({
   const {t} = useTranslation();
   const {sections, trackNames, musicPath, musicDurationMs} = routine;
   const cueLane = trackNames.length;
+  const timing = useMemo(
+    () => ({sections, musicDurationMs}),
+    [sections, musicDurationMs],
+  );
 
   const {clips, cues, mountedItems} = useMemo(() => {
-    const nearbyClips = routine.clips.filter(clip => doSpansOverlap(clip, renderWindow));
-    const nearbyCues = routine.cues.filter(cue => doSpansOverlap(getCueItem(cue, cueLane), renderWindow));
+    const nearbyClips = routine.clips.filter(clip =>
+      doSpansOverlap(clip, renderWindow),
+    );
+    const nearbyCues = routine.cues.filter(cue =>
+      doSpansOverlap(getCueItem(cue, cueLane), renderWindow),
+    );
     return {
       // Sorted for the order in which a screen reader visits them.
-      clips: nearbyClips.sort((a, b) => a.track - b.track || a.startMs - b.startMs),
+      clips: nearbyClips.sort(
+        (a, b) => a.track - b.track || a.startMs - b.startMs,
+      ),
       cues: nearbyCues.sort((a, b) => a.atMs - b.atMs),
-      mountedItems: [...nearbyClips.map(getClipItem), ...nearbyCues.map(cue => getCueItem(cue, cueLane))],
+      mountedItems: [
+        ...nearbyClips.map(getClipItem),
+        ...nearbyCues.map(cue => getCueItem(cue, cueLane)),
+      ],
     };
   }, [routine.clips, routine.cues, cueLane, renderWindow]);
 
@@ -68,7 +85,11 @@ export function Lanes({
     onDrop: onDropItem,
   });
   const gesture = useMemo(
-    () => Gesture.Race(longPressGesture, Gesture.Exclusive(selectionGesture, scrollGesture)),
+    () =>
+      Gesture.Race(
+        longPressGesture,
+        Gesture.Exclusive(selectionGesture, scrollGesture),
+      ),
     [longPressGesture, scrollGesture, selectionGesture],
   );
 
@@ -95,17 +116,32 @@ export function Lanes({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.lanes}>
-        <LaneBackgrounds routine={routine} onPressLane={lane => isSettled() && onPressLane(lane)} />
+        <LaneBackgrounds
+          routine={routine}
+          onPressLane={lane => isSettled() && onPressLane(lane)}
+        />
         <TimeLayer axis={axis}>
           {sections.map((section, index) => {
             const endMs = getSectionEndMs(sections, index, musicDurationMs);
             const span = {startMs: section.startMs, endMs};
-            return endMs > section.startMs && doSpansOverlap(span, renderWindow) ? (
-              <SectionBlock key={section.startMs} {...getPlacement(span)} section={section} endMs={endMs} onPress={pressSection} />
+            return endMs > section.startMs &&
+              doSpansOverlap(span, renderWindow) ? (
+              <SectionBlock
+                key={section.startMs}
+                {...getPlacement(span)}
+                section={section}
+                endMs={endMs}
+                onPress={pressSection}
+              />
             ) : null;
           })}
           {musicPath !== undefined && (
-            <MusicRow musicPath={musicPath} durationMs={musicDurationMs} renderWindow={renderWindow} zoom={axis.zoom} />
+            <MusicRow
+              musicPath={musicPath}
+              durationMs={musicDurationMs}
+              renderWindow={renderWindow}
+              zoom={axis.zoom}
+            />
           )}
           {clips.map(clip => (
             <ClipBlock
@@ -113,18 +149,30 @@ export function Lanes({
               {...getPlacement(clip)}
               clip={clip}
               trackName={getTrackName(trackNames, clip.track, t)}
-              sections={sections}
+              timing={timing}
               onPress={pressItem}
             />
           ))}
           {cues.map(cue => (
-            <CueBlock key={cue.id} {...getPlacement(getCueItem(cue, cueLane))} cue={cue} lane={cueLane} sections={sections} onPress={pressItem} />
+            <CueBlock
+              key={cue.id}
+              {...getPlacement(getCueItem(cue, cueLane))}
+              cue={cue}
+              lane={cueLane}
+              timing={timing}
+              onPress={pressItem}
+            />
           ))}
         </TimeLayer>
         {selectedItem && (
-          <SelectionFrame axis={axis} selectedItem={selectedItem} preview={preview} mountedItems={mountedItems} />
+          <SelectionFrame
+            axis={axis}
+            selectedItem={selectedItem}
+            preview={preview}
+            mountedItems={mountedItems}
+          />
         )}
-        <DragReadout sections={sections} preview={preview} />
+        <DragReadout timing={timing} preview={preview} />
       </View>
     </GestureDetector>
   );

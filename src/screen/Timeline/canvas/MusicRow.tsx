@@ -1,7 +1,10 @@
 import range from 'lodash/range';
 import {memo, type ComponentProps, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type {TimeSpan} from '../../../domain/routine/types';
 import {usePalette} from '../../../hooks/usePalette';
 import {useWaveformPeaks, Waveform} from '../../../widgets/Waveform';
@@ -16,13 +19,27 @@ interface WaveformTileProps extends TimeSpan {
 }
 
 /** Drawn once per zoom level, and stretched to the exact zoom. */
-const WaveformTile = memo(function WaveformTileView({peaks, zoomLevel, zoom, ...span}: WaveformTileProps): ReactElement {
+const WaveformTile = memo(function WaveformTileView({
+  peaks,
+  zoomLevel,
+  zoom,
+  ...span
+}: WaveformTileProps): ReactElement {
   const palette = usePalette();
   const width = getSpanWidth(span, zoomLevel);
-  const scaleStyle = useAnimatedStyle(() => ({transform: [{scaleX: zoom.get() / zoomLevel}]}));
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{scaleX: zoom.get() / zoomLevel}],
+  }));
   return (
-    <Animated.View style={[getSpanStyle(span), styles.tile, {width}, scaleStyle]}>
-      <Waveform {...span} peaks={peaks} width={width} height={MUSIC_ROW_HEIGHT - 2 * LANE_INSET} color={palette.outline} />
+    <Animated.View
+      style={[getSpanStyle(span), styles.tile, {width}, scaleStyle]}>
+      <Waveform
+        {...span}
+        peaks={peaks}
+        width={width}
+        height={MUSIC_ROW_HEIGHT - 2 * LANE_INSET}
+        color={palette.outline}
+      />
     </Animated.View>
   );
 });
@@ -34,10 +51,19 @@ interface MusicRowProps {
   zoom: SharedValue<number>;
 }
 
-export function MusicRow({musicPath, durationMs, renderWindow, zoom}: MusicRowProps): ReactElement {
+export function MusicRow({
+  musicPath,
+  durationMs,
+  renderWindow,
+  zoom,
+}: MusicRowProps): ReactElement {
   const peaks = useWaveformPeaks(musicPath);
   const {tileMs, zoomLevel} = renderWindow;
-  const tileStarts = range(renderWindow.startMs, Math.min(renderWindow.endMs, durationMs), tileMs);
+  const tileStarts = range(
+    renderWindow.startMs,
+    Math.min(renderWindow.endMs, durationMs),
+    tileMs,
+  );
   return (
     <>
       {tileStarts.map(startMs => (

@@ -1,13 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {
+  ADJUST_ACTIONS,
+  getAdjustDirection,
+} from '../../../components/adjustActions';
 import {formatDuration} from '../../../domain/formatDuration';
 import {offsetByCounts} from '../../../domain/routine/countSpans';
 import type {Routine} from '../../../domain/routine/types';
+import {formatCountLabel} from '../../../domain/workbook/sheet/labels';
 import {useClockValue, type Playback} from '../../../widgets/Player';
-import {describePosition} from '../describeTiming';
-
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface PlayheadSliderProps {
   routine: Routine;
@@ -28,9 +30,14 @@ export function PlayheadSlider({
     return Math.floor(positionMs / resolutionMs) * resolutionMs;
   });
 
-  function stepPlayhead({nativeEvent}: AccessibilityActionEvent): void {
-    const countOffset = nativeEvent.actionName === 'increment' ? 1 : -1;
-    seekTo(Math.min(offsetByCounts(sections, clock.getPositionMs(), countOffset), musicDurationMs));
+  function stepPlayhead(event: AccessibilityActionEvent): void {
+    const countOffset = getAdjustDirection(event);
+    seekTo(
+      Math.min(
+        offsetByCounts(sections, clock.getPositionMs(), countOffset),
+        musicDurationMs,
+      ),
+    );
   }
 
   return (
@@ -41,11 +48,13 @@ export function PlayheadSlider({
       aria-valuemin={0}
       aria-valuemax={musicDurationMs}
       aria-valuenow={valueMs}
-      aria-valuetext={`${describePosition(sections, valueMs, t)}, ${formatDuration(valueMs)}`}
+      aria-valuetext={`${formatCountLabel({sections, musicDurationMs}, valueMs, t)}, ${formatDuration(valueMs)}`}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={stepPlayhead}
       style={styles.fill}>
-      <View aria-hidden style={styles.fill}>{children}</View>
+      <View aria-hidden style={styles.fill}>
+        {children}
+      </View>
     </View>
   );
 }

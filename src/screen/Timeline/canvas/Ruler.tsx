@@ -18,7 +18,11 @@ const MIN_EIGHT_SPACING = 30;
 const MIN_COUNT_SPACING = 15;
 const TIME_ROW_HEIGHT = 20;
 
-const TimeMark = memo(function TimeMarkView({atMs}: {atMs: number}): ReactElement {
+const TimeMark = memo(function TimeMarkView({
+  atMs,
+}: {
+  atMs: number;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={[getSpanStyle({startMs: atMs, endMs: atMs}), styles.timeMark]}>
@@ -33,12 +37,17 @@ interface EightMarkProps {
   hasCounts: boolean;
 }
 
-const EightMark = memo(function EightMarkView({eight, section, hasCounts}: EightMarkProps): ReactElement {
+const EightMark = memo(function EightMarkView({
+  eight,
+  section,
+  hasCounts,
+}: EightMarkProps): ReactElement {
   const styles = useStyles();
   // Whole beats, so that equal cells align with a cycle that a section cuts short.
   const endMs = getStepTimeMs(section, eight.firstBeatIndex + eight.beatCount);
   return (
-    <View style={[getSpanStyle({startMs: eight.startMs, endMs}), styles.eightMark]}>
+    <View
+      style={[getSpanStyle({startMs: eight.startMs, endMs}), styles.eightMark]}>
       {hasCounts &&
         range(eight.beatCount).map(index => (
           <CanvasText key={index} tone="textMuted" style={styles.count}>
@@ -47,7 +56,9 @@ const EightMark = memo(function EightMarkView({eight, section, hasCounts}: Eight
         ))}
       <View style={styles.badgeTrack}>
         <View style={styles.badge}>
-          <CanvasText variant="label" tone="onChart">{eight.number}</CanvasText>
+          <CanvasText variant="label" tone="onChart">
+            {eight.number}
+          </CanvasText>
         </View>
       </View>
     </View>
@@ -61,11 +72,21 @@ interface RulerProps {
 }
 
 /** The marks of the ruler, for a `TimeLayer`: time above, eights below. */
-export const Ruler = memo(function RulerView({sections, durationMs, renderWindow}: RulerProps): ReactElement {
+export const Ruler = memo(function RulerView({
+  sections,
+  durationMs,
+  renderWindow,
+}: RulerProps): ReactElement {
   const {zoomLevel} = renderWindow;
-  const eights = useMemo(() => listEights(sections, durationMs), [sections, durationMs]);
+  const eights = useMemo(
+    () => listEights(sections, durationMs),
+    [sections, durationMs],
+  );
   const intervalMs =
-    1000 * (TIME_INTERVALS_SECONDS.find(seconds => seconds * zoomLevel >= TIME_LABEL_WIDTH) ?? 60);
+    1000 *
+    (TIME_INTERVALS_SECONDS.find(
+      seconds => seconds * zoomLevel >= TIME_LABEL_WIDTH,
+    ) ?? 60);
   const markTimes = range(
     Math.floor(renderWindow.startMs / intervalMs) * intervalMs,
     Math.min(renderWindow.endMs, durationMs),
@@ -74,18 +95,31 @@ export const Ruler = memo(function RulerView({sections, durationMs, renderWindow
 
   function renderEight(eight: Eight): ReactElement | null {
     const section = sections[eight.sectionIndex];
-    const beatWidth = getSpanWidth({startMs: section.startMs, endMs: getStepTimeMs(section, 1)}, zoomLevel);
+    const beatWidth = getSpanWidth(
+      {startMs: section.startMs, endMs: getStepTimeMs(section, 1)},
+      zoomLevel,
+    );
     const cycleWidth = beatWidth * section.beatsPerCount;
-    const stride = 2 ** Math.max(0, Math.ceil(Math.log2(MIN_EIGHT_SPACING / cycleWidth)));
+    const stride =
+      2 ** Math.max(0, Math.ceil(Math.log2(MIN_EIGHT_SPACING / cycleWidth)));
     return (eight.number - 1) % stride === 0 ? (
-      <EightMark key={eight.number} eight={eight} section={section} hasCounts={beatWidth >= MIN_COUNT_SPACING} />
+      <EightMark
+        key={eight.number}
+        eight={eight}
+        section={section}
+        hasCounts={beatWidth >= MIN_COUNT_SPACING}
+      />
     ) : null;
   }
 
   return (
     <>
-      {markTimes.map(atMs => <TimeMark key={atMs} atMs={atMs} />)}
-      {eights.filter(eight => doSpansOverlap(eight, renderWindow)).map(renderEight)}
+      {markTimes.map(atMs => (
+        <TimeMark key={atMs} atMs={atMs} />
+      ))}
+      {eights
+        .filter(eight => doSpansOverlap(eight, renderWindow))
+        .map(renderEight)}
     </>
   );
 });
@@ -104,8 +138,20 @@ const useStyles = createStylesHook(palette => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
   },
-  count: {flex: 1, fontSize: 10, paddingLeft: 3, borderLeftWidth: 1, borderColor: palette.divider},
-  badgeTrack: {position: 'absolute', left: 0, bottom: 0, width: 44, flexDirection: 'row'},
+  count: {
+    flex: 1,
+    fontSize: 10,
+    paddingLeft: 3,
+    borderLeftWidth: 1,
+    borderColor: palette.divider,
+  },
+  badgeTrack: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    width: 44,
+    flexDirection: 'row',
+  },
   badge: {
     height: 20,
     minWidth: 16,

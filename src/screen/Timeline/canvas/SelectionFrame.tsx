@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Animated, {clamp, useAnimatedStyle, useDerivedValue, type DerivedValue} from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import type {LaneItem} from '../../../domain/routine/laneItems';
 import {doSpansOverlap} from '../../../domain/routine/validateTimeline';
 import {createStylesHook} from '../../../hooks/createStylesHook';
@@ -31,20 +36,32 @@ export function SelectionFrame({
   const frame = useDerivedValue(() => {
     const {startMs, endMs, lane} = preview.get() ?? selectedItem;
     const [left, right] = [startMs, endMs].map(positionMs =>
-      clamp((positionMs / 1000) * zoom.get() - scrollX.get(), -HANDLE_WIDTH, width + HANDLE_WIDTH),
+      clamp(
+        (positionMs / 1000) * zoom.get() - scrollX.get(),
+        -HANDLE_WIDTH,
+        width + HANDLE_WIDTH,
+      ),
     );
     return {left, top: getLaneTop(lane), width: Math.round(right - left)};
   });
-  const widthStyle = useAnimatedStyle(() => ({width: frame.get().width + 2 * HANDLE_WIDTH}));
+  const widthStyle = useAnimatedStyle(() => ({
+    width: frame.get().width + 2 * HANDLE_WIDTH,
+  }));
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: frame.get().left - HANDLE_WIDTH}, {translateY: frame.get().top}],
+    transform: [
+      {translateX: frame.get().left - HANDLE_WIDTH},
+      {translateY: frame.get().top},
+    ],
   }));
   const fillStyle = useAnimatedStyle(() => {
     const item = preview.get();
     const hasOverlap =
       item?.kind === 'clip' &&
       mountedItems.some(
-        other => other.id !== item.id && other.lane === item.lane && doSpansOverlap(other, item),
+        other =>
+          other.id !== item.id &&
+          other.lane === item.lane &&
+          doSpansOverlap(other, item),
       );
     if (hasOverlap) {
       return {opacity: 0.9, backgroundColor: danger};
@@ -86,6 +103,11 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.text,
   },
   grip: {width: 2, height: 16, borderRadius: 1, backgroundColor: palette.page},
-  body: {flex: 1, borderTopWidth: 2, borderBottomWidth: 2, borderColor: palette.text},
+  body: {
+    flex: 1,
+    borderTopWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: palette.text,
+  },
   fill: {flex: 1},
 }));

@@ -26,14 +26,19 @@ interface TimeLayerProps {
  * A view one second wide, whose children overflow it at percentage offsets. One
  * animated style therefore scrolls and zooms them all, without a render.
  */
-export function TimeLayer({axis: {zoom, scrollX}, children}: TimeLayerProps): ReactElement {
+export function TimeLayer({
+  axis: {zoom, scrollX},
+  children,
+}: TimeLayerProps): ReactElement {
   // Separate styles, so that scrolling updates no layout property.
   const zoomStyle = useAnimatedStyle(() => ({width: zoom.get()}));
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{translateX: -scrollX.get()}],
   }));
   return (
-    <Animated.View style={[styles.layer, zoomStyle, scrollStyle]}>{children}</Animated.View>
+    <Animated.View style={[styles.layer, zoomStyle, scrollStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

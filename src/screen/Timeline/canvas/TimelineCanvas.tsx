@@ -1,6 +1,12 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {clamp} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -14,10 +20,17 @@ import {GUTTER_WIDTH, RULER_HEIGHT} from './layout';
 import {PlayheadSlider} from './PlayheadSlider';
 import {Ruler} from './Ruler';
 import {TimeLayer} from './TimeLayer';
-import {PLAYHEAD_FRACTION, useRenderWindow, useTimeAxis} from './useRenderWindow';
+import {
+  PLAYHEAD_FRACTION,
+  useRenderWindow,
+  useTimeAxis,
+} from './useRenderWindow';
 import {usePinchGesture, useScrollGesture} from './useScrollGesture';
 
-interface TimelineCanvasProps extends Omit<LanesProps, 'axis' | 'renderWindow'> {
+interface TimelineCanvasProps extends Omit<
+  LanesProps,
+  'axis' | 'renderWindow'
+> {
   playback: Playback;
   activeTrack: number;
   style?: StyleProp<ViewStyle>;
@@ -51,7 +64,10 @@ export function TimelineCanvas({
     const {scrollX, zoom} = axis;
     const seekGesture = Gesture.Tap().onEnd(({x}) => {
       const tappedMs = ((scrollX.get() + x) / zoom.get()) * 1000;
-      scheduleOnRN(seekTo, clamp(snapToCount(sections, tappedMs), 0, musicDurationMs));
+      scheduleOnRN(
+        seekTo,
+        clamp(snapToCount(sections, tappedMs), 0, musicDurationMs),
+      );
     });
     return Gesture.Race(scrollGesture, seekGesture);
   }, [axis, musicDurationMs, scrollGesture, sections, seekTo]);
@@ -61,17 +77,27 @@ export function TimelineCanvas({
       <View
         collapsable={false}
         // A screen that is covered by another reports a width of 0.
-        onLayout={({nativeEvent}) => setCanvasWidth(nativeEvent.layout.width || canvasWidth)}
+        onLayout={({nativeEvent}) =>
+          setCanvasWidth(nativeEvent.layout.width || canvasWidth)
+        }
         style={style}>
         <View style={styles.rulerRow}>
           <View style={styles.corner}>
-            <IconButton icon="playlist-plus" label={t('timeline.addTrack')} onPress={onAddTrack} />
+            <IconButton
+              icon="playlist-plus"
+              label={t('timeline.addTrack')}
+              onPress={onAddTrack}
+            />
           </View>
           <GestureDetector gesture={rulerGesture}>
             <View collapsable={false} style={styles.ruler}>
               <PlayheadSlider routine={routine} playback={playback}>
                 <TimeLayer axis={axis}>
-                  <Ruler sections={sections} durationMs={musicDurationMs} renderWindow={renderWindow} />
+                  <Ruler
+                    sections={sections}
+                    durationMs={musicDurationMs}
+                    renderWindow={renderWindow}
+                  />
                 </TimeLayer>
               </PlayheadSlider>
             </View>
@@ -79,11 +105,20 @@ export function TimelineCanvas({
         </View>
         <ScrollView bounces={false} persistentScrollbar>
           <View style={styles.row}>
-            <Gutter trackNames={routine.trackNames} activeTrack={activeTrack} onPressMusic={onPressMusic} onPressTrack={onPressTrack} />
+            <Gutter
+              trackNames={routine.trackNames}
+              activeTrack={activeTrack}
+              onPressMusic={onPressMusic}
+              onPressTrack={onPressTrack}
+            />
             <Lanes {...lanesProps} axis={axis} renderWindow={renderWindow} />
           </View>
         </ScrollView>
-        <View style={[styles.playhead, {left: GUTTER_WIDTH + width * PLAYHEAD_FRACTION}]}>
+        <View
+          style={[
+            styles.playhead,
+            {left: GUTTER_WIDTH + width * PLAYHEAD_FRACTION},
+          ]}>
           <View style={styles.playheadCap} />
         </View>
       </View>
@@ -92,7 +127,11 @@ export function TimelineCanvas({
 }
 
 const useStyles = createStylesHook(palette => ({
-  rulerRow: {height: RULER_HEIGHT, flexDirection: 'row', backgroundColor: palette.surface},
+  rulerRow: {
+    height: RULER_HEIGHT,
+    flexDirection: 'row',
+    backgroundColor: palette.surface,
+  },
   corner: {width: GUTTER_WIDTH, alignItems: 'center'},
   ruler: {flex: 1, overflow: 'hidden'},
   row: {flexDirection: 'row'},

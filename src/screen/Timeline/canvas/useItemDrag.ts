@@ -9,7 +9,12 @@ import {
   type FrameInfo,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {dragItem, findHandleAt, type DragTarget, type LaneItem} from '../../../domain/routine/laneItems';
+import {
+  dragItem,
+  findHandleAt,
+  type DragTarget,
+  type LaneItem,
+} from '../../../domain/routine/laneItems';
 import type {Routine} from '../../../domain/routine/types';
 import {MIN_TOUCH_SIZE} from '../../../utils/sizes';
 import {getLaneAt} from './layout';
@@ -83,16 +88,21 @@ export function useItemDrag({
     const drag = activeDrag.get();
     // Reading `scrollX` here subscribes the preview to automatic scrolling.
     const pointerMs = ((scrollX.get() + pointer.get().x) / zoom.get()) * 1000;
-    return drag ? getDraggedItem(drag, pointerMs, pointer.get().y) : droppedItem.get();
+    return drag
+      ? getDraggedItem(drag, pointerMs, pointer.get().y)
+      : droppedItem.get();
   });
 
   const scrollAtEdges = useCallback(
     ({timeSincePreviousFrame}: FrameInfo) => {
       'worklet';
       const {x} = pointer.get();
-      const overshoot = x - clamp(x, AUTO_SCROLL_EDGE_WIDTH, width - AUTO_SCROLL_EDGE_WIDTH);
+      const overshoot =
+        x - clamp(x, AUTO_SCROLL_EDGE_WIDTH, width - AUTO_SCROLL_EDGE_WIDTH);
       if (activeDrag.get() && overshoot !== 0) {
-        const velocity = clamp(overshoot / AUTO_SCROLL_EDGE_WIDTH, -1, 1) * AUTO_SCROLL_PIXELS_PER_SECOND;
+        const velocity =
+          clamp(overshoot / AUTO_SCROLL_EDGE_WIDTH, -1, 1) *
+          AUTO_SCROLL_PIXELS_PER_SECOND;
         const deltaMs = (velocity / zoom.get()) * (timeSincePreviousFrame ?? 0);
         scrubMs.set(clamp(scrubMs.get() + deltaMs, 0, durationMs));
       }
@@ -129,7 +139,10 @@ export function useItemDrag({
         }
       }
       const item = mountedItems.find(
-        other => other.lane === lane && other.startMs <= positionMs && positionMs < other.endMs,
+        other =>
+          other.lane === lane &&
+          other.startMs <= positionMs &&
+          positionMs < other.endMs,
       );
       return item ? {item, handle: 'body'} : null;
     }
@@ -141,7 +154,10 @@ export function useItemDrag({
           const {x, y} = event.allTouches[0];
           const grabMs = getTimeAt(x);
           const target = findTarget(grabMs, getLaneAt(y));
-          if (target && (!isSelectionRequired || target.item.id === selectedItem?.id)) {
+          if (
+            target &&
+            (!isSelectionRequired || target.item.id === selectedItem?.id)
+          ) {
             pendingDrag.set({...target, grabMs});
           } else {
             stateManager.fail();
@@ -160,7 +176,8 @@ export function useItemDrag({
         .onEnd((_event, isCompleted) => {
           const drag = activeDrag.get();
           const {x, y} = pointer.get();
-          const item = drag && isCompleted ? getDraggedItem(drag, getTimeAt(x), y) : null;
+          const item =
+            drag && isCompleted ? getDraggedItem(drag, getTimeAt(x), y) : null;
           droppedItem.set(item);
           activeDrag.set(null);
           endScrub();
@@ -170,9 +187,24 @@ export function useItemDrag({
 
     return {
       selectionGesture: createGesture(true).minDistance(ACTIVATION_DISTANCE),
-      longPressGesture: createGesture(false).activateAfterLongPress(LONG_PRESS_MS),
+      longPressGesture:
+        createGesture(false).activateAfterLongPress(LONG_PRESS_MS),
     };
-  }, [activeDrag, beginScrub, droppedItem, endScrub, getDraggedItem, getTimeAt, mountedItems, onDrop, onSelect, pendingDrag, pointer, selectedItem, zoom]);
+  }, [
+    activeDrag,
+    beginScrub,
+    droppedItem,
+    endScrub,
+    getDraggedItem,
+    getTimeAt,
+    mountedItems,
+    onDrop,
+    onSelect,
+    pendingDrag,
+    pointer,
+    selectedItem,
+    zoom,
+  ]);
 
   return {...gestures, preview};
 }

@@ -1,5 +1,10 @@
 import {useMemo, useState} from 'react';
-import {useAnimatedReaction, useDerivedValue, type DerivedValue, type SharedValue} from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {TimeSpan} from '../../../domain/routine/types';
 import {DEFAULT_ZOOM, type Viewport} from './useViewport';
@@ -33,7 +38,10 @@ function getTileMs(zoomLevel: number): number {
   return (TILE_WIDTH / zoomLevel) * 1000;
 }
 
-export function useTimeAxis({zoom, playheadMs}: Viewport, width: number): TimeAxis {
+export function useTimeAxis(
+  {zoom, playheadMs}: Viewport,
+  width: number,
+): TimeAxis {
   const scrollX = useDerivedValue(
     () => (playheadMs.get() / 1000) * zoom.get() - width * PLAYHEAD_FRACTION,
   );
@@ -54,16 +62,25 @@ export function useZoomLevel(zoom: SharedValue<number>): number {
 }
 
 /** Changes only when the playhead enters another tile or zoom level. */
-export function useRenderWindow({zoom, playheadMs}: Viewport, width: number): RenderWindow {
+export function useRenderWindow(
+  {zoom, playheadMs}: Viewport,
+  width: number,
+): RenderWindow {
   const [tile, setTile] = useState({zoomLevel: DEFAULT_ZOOM, index: 0});
 
   useAnimatedReaction(
     () => {
       const zoomLevel = getZoomLevel(zoom.get());
-      return {zoomLevel, index: Math.floor(playheadMs.get() / getTileMs(zoomLevel))};
+      return {
+        zoomLevel,
+        index: Math.floor(playheadMs.get() / getTileMs(zoomLevel)),
+      };
     },
     (current, previous) => {
-      if (current.zoomLevel !== previous?.zoomLevel || current.index !== previous.index) {
+      if (
+        current.zoomLevel !== previous?.zoomLevel ||
+        current.index !== previous.index
+      ) {
         scheduleOnRN(setTile, current);
       }
     },
@@ -71,7 +88,8 @@ export function useRenderWindow({zoom, playheadMs}: Viewport, width: number): Re
 
   const {zoomLevel, index} = tile;
   const tilesBefore = Math.ceil((width * PLAYHEAD_FRACTION) / TILE_WIDTH) + 1;
-  const tilesAfter = Math.ceil((width * (1 - PLAYHEAD_FRACTION)) / TILE_WIDTH) + 1;
+  const tilesAfter =
+    Math.ceil((width * (1 - PLAYHEAD_FRACTION)) / TILE_WIDTH) + 1;
   return useMemo(() => {
     const tileMs = getTileMs(zoomLevel);
     return {

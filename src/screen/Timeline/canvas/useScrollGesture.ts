@@ -1,6 +1,15 @@
 import {useMemo} from 'react';
-import {Gesture, type PanGesture, type PinchGesture} from 'react-native-gesture-handler';
-import {cancelAnimation, clamp, useSharedValue, withDecay} from 'react-native-reanimated';
+import {
+  Gesture,
+  type PanGesture,
+  type PinchGesture,
+} from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
 import type {Viewport} from './useViewport';
 
 const ACTIVATION_DISTANCE = 8;
@@ -8,7 +17,10 @@ const FLING_DECELERATION = 0.995;
 /** In pixels per second. A slower release stops where the finger left it. */
 const MIN_FLING_VELOCITY = 150;
 
-export function useScrollGesture(viewport: Viewport, durationMs: number): PanGesture {
+export function useScrollGesture(
+  viewport: Viewport,
+  durationMs: number,
+): PanGesture {
   const isFlingInterrupted = useSharedValue(false);
   return useMemo(() => {
     const {zoom, scrubMs, isScrubbing, beginScrub, endScrub} = viewport;

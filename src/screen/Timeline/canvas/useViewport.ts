@@ -34,7 +34,12 @@ export interface Viewport {
   endScrub(): void;
 }
 
-export function useViewport({clock, pause, seekTo, isPlaying}: Playback): Viewport {
+export function useViewport({
+  clock,
+  pause,
+  seekTo,
+  isPlaying,
+}: Playback): Viewport {
   const {positionMs} = clock;
   const zoom = useSharedValue(DEFAULT_ZOOM);
   const scrubMs = useSharedValue(0);
@@ -82,7 +87,9 @@ export function useViewport({clock, pause, seekTo, isPlaying}: Playback): Viewpo
   }, [commitScrub, scrubCount, scrubMs]);
 
   const isSettled = useCallback(
-    () => !isScrubbing.get() && Date.now() - scrubEndTimestampRef.current > SETTLE_MS,
+    () =>
+      !isScrubbing.get() &&
+      Date.now() - scrubEndTimestampRef.current > SETTLE_MS,
     [isScrubbing],
   );
 
@@ -106,7 +113,25 @@ export function useViewport({clock, pause, seekTo, isPlaying}: Playback): Viewpo
   }, [isPlaying, isScrubbing, scrubMs]);
 
   return useMemo(
-    () => ({zoom, playheadMs, scrubMs, isScrubbing, isSettled, setZoom, beginScrub, endScrub}),
-    [zoom, playheadMs, scrubMs, isScrubbing, isSettled, setZoom, beginScrub, endScrub],
+    () => ({
+      zoom,
+      playheadMs,
+      scrubMs,
+      isScrubbing,
+      isSettled,
+      setZoom,
+      beginScrub,
+      endScrub,
+    }),
+    [
+      zoom,
+      playheadMs,
+      scrubMs,
+      isScrubbing,
+      isSettled,
+      setZoom,
+      beginScrub,
+      endScrub,
+    ],
   );
 }

@@ -1,0 +1,1 @@
+export {CueFlash} from './CueFlash';

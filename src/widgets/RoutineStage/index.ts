@@ -1,0 +1,1 @@
+export {RoutineStage} from './RoutineStage';
