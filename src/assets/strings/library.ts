@@ -6,6 +6,7 @@ export const library = {
   moveCount_other: '{{count}} moves',
   matchCount_one: '{{matchCount}} of {{count}} move',
   matchCount_other: '{{matchCount}} of {{count}} moves',
+  clear: 'Clear',
   clearFilters: 'Show all moves',
   empty: {
     title: 'Add your first move',
@@ -33,7 +34,9 @@ export const library = {
     bpm: {label: 'BPM', description: 'Slow to fast'},
   },
   bpmFilter: {
+    chip: 'BPM',
     title: 'BPM range',
+    presets: 'Common ranges',
     between: '{{minBpm}}–{{maxBpm}} BPM',
     upTo: 'Up to {{maxBpm}} BPM',
     from: '{{minBpm}}+ BPM',
@@ -42,29 +45,29 @@ export const library = {
     apply: 'Show moves',
     clear: 'Any BPM',
   },
-  tagFilter: {
-    title: 'Tags',
-    all: 'All tags',
-    search: 'Search tags',
-    noMatch: 'No tags match',
-  },
+  tagFilter: {title: 'Tags'},
   drafts: {
-    newMove: 'Unfinished move',
-    editedMove: 'Unsaved changes',
-    summary: '{{count}} unfinished moves',
-    summaryHint: 'Pick up where you left off',
-    title: 'Unfinished moves',
+    new: {
+      status: 'Unfinished move · tap to continue',
+      discardTitle: 'Discard “{{name}}”?',
+      discardMessage:
+        'It was never saved to your Library, so this can’t be undone.',
+    },
+    edited: {
+      status: 'Unsaved changes · tap to continue',
+      discardTitle: 'Discard your changes to “{{name}}”?',
+      discardMessage: 'The move stays as you last saved it.',
+    },
     continue: 'Continue {{name}}',
     discard: 'Discard {{name}}',
     untitled: 'Untitled move',
-    discardTitle: 'Discard “{{name}}”?',
-    discardMessage:
-      'It was never saved to your Library, so this can’t be undone.',
+    showAll: 'Show all {{draftCount}} unfinished moves',
   },
   orphans: {
+    review: 'Take a look',
     summary_one: 'We found an unsaved video',
     summary_other: 'We found {{count}} unsaved videos',
-    summaryHint: 'From a take or import that was cut short',
+    summaryHint: 'From a take or import that was cut short.',
     title: 'Unsaved video',
     keep: 'Make it a move',
     delete: 'Delete video',
@@ -85,7 +88,6 @@ export const library = {
     cutAnother: 'Cut another move from this video',
     cutAnotherHint: 'Takes no extra storage',
     delete: 'Delete move',
-    position: 'Position in the video',
     added: {
       recorded: 'Filmed {{date}}',
       imported: 'Imported {{date}}',

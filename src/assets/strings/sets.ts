@@ -1,1 +1,48 @@
-export const sets = {} as const;
+export const sets = {
+  newSet: 'New set',
+  editSet: 'Edit set',
+  empty: {
+    title: 'Build your first set',
+    message:
+      'Put moves in order, as a warm-up or a progression towards a harder step.',
+  },
+  fromBpm: 'from {{bpm}} BPM',
+  practise: 'Practise {{name}}',
+  name: 'Name',
+  namePlaceholder: 'Warm-up',
+  nameError: {
+    required: 'Give the set a name',
+    tooLong: 'A name can have up to 80 characters',
+  },
+  suggestedMusic: 'Suggested music',
+  suggestedMusicPlaceholder: 'A song, an artist or a playlist',
+  startBpm: 'Starting BPM',
+  startBpmHint: 'With Pro, the Studio slows the first move to this tempo',
+  notes: 'Notes',
+  cover: {
+    label: 'Cover',
+    choosePhoto: 'Choose a cover photo',
+    current: 'Chosen cover',
+    fromMove: 'Cover from {{name}}',
+    hint: 'A photo, or the cover of one of its moves',
+  },
+  moves: {
+    title: 'Moves',
+    empty:
+      'Add moves in the order you dance them. A move can come back as often as you like.',
+    add: 'Add moves',
+    addedCount: '{{repeatCount}} in set',
+    numberedName: '{{position}}. {{name}}',
+    reorder: 'Reorder {{name}}',
+    options: 'Options for {{name}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    repeat: 'Repeat',
+    remove: 'Remove from set',
+    moved: '{{name}} is now {{position}} of {{total}}',
+  },
+  saved: 'Set saved',
+  delete: 'Delete set',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'Its moves stay in your Library.',
+} as const;

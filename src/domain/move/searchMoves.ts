@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import orderBy from 'lodash/orderBy';
+import {isBpmInRange, type BpmRange} from './bpmRange';
 import {getMoveBpm} from './moveBpm';
 import {toSearchText} from './searchText';
 import {getTagKey} from './tags';
@@ -7,12 +8,6 @@ import type {Move} from './types';
 
 export const MOVE_SORT_ORDERS = ['newest', 'name', 'bpm'] as const;
 export type MoveSortOrder = (typeof MOVE_SORT_ORDERS)[number];
-
-/** Both bounds are inclusive. */
-export interface BpmRange {
-  minBpm: number;
-  maxBpm: number;
-}
 
 export interface MoveFilter {
   query: string;
@@ -49,10 +44,6 @@ function getSearchEntry(move: Move): SearchEntry {
     searchEntryCache.set(move, entry);
   }
   return entry;
-}
-
-function isBpmInRange(bpm: number | undefined, range: BpmRange): boolean {
-  return bpm !== undefined && bpm >= range.minBpm && bpm <= range.maxBpm;
 }
 
 export function isFilterActive({query, tags, bpmRange}: MoveFilter): boolean {

@@ -1,0 +1,78 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet, Card, ListRow} from '../../../components';
+import {cutAnotherMove} from '../../../core/move';
+import {getMoveLink} from '../../../domain/link/moveLink';
+import type {Move} from '../../../domain/move/types';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useDeleteMove} from '../../../hooks/useDeleteMove';
+import {usePlan} from '../../../hooks/usePlan';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {useOpenLink} from '../../../widgets/MovePreview';
+import {createSourceActions} from '../moveSources';
+
+export function MoveActions({move}: {move: Move}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {requireQuota} = usePlan();
+  const deleteMove = useDeleteMove();
+  const openLink = useOpenLink();
+  const [isAttachMenuOpen, setIsAttachMenuOpen] = useState(false);
+  const link = getMoveLink(move);
+
+  function startAnotherCut(): void {
+    // The focus check ignores a second tap during the transition.
+    if (navigation.isFocused() && requireQuota('moves') > 0) {
+      navigation.navigate('MoveEditor', {
+        moveId: dispatch(cutAnotherMove(move.id)),
+      });
+    }
+  }
+
+  return (
+    <>
+      <Card>
+        {move.videoPath ? (
+          <ListRow
+            icon="content-cut"
+            title={t('library.move.cutAnother')}
+            subtitle={t('library.move.cutAnotherHint')}
+            onPress={startAnotherCut}
+          />
+        ) : (
+          <ListRow
+            icon="paperclip"
+            title={t('library.move.attachClip')}
+            subtitle={t('library.move.attachClipHint')}
+            onPress={() => setIsAttachMenuOpen(true)}
+          />
+        )}
+        {link && link.kind !== 'page' && (
+          <ListRow
+            icon="open-in-new"
+            title={t('link.openInBrowser')}
+            subtitle={link.siteName}
+            onPress={() => openLink(link)}
+          />
+        )}
+        <ListRow
+          isDestructive
+          icon="trash-can-outline"
+          title={t('library.move.delete')}
+          onPress={() => deleteMove(move)}
+        />
+      </Card>
+      <ActionSheet
+        title={t('library.move.attachClip')}
+        isOpen={isAttachMenuOpen}
+        onClose={() => setIsAttachMenuOpen(false)}
+        actions={createSourceActions(
+          ['Film', 'ImportClips'],
+          route => navigation.navigate(route, {draftId: move.id}),
+          t,
+        )}
+      />
+    </>
+  );
+}

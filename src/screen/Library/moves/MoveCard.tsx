@@ -1,0 +1,87 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Touchable} from '../../../components';
+import {getMoveBpm} from '../../../domain/move/moveBpm';
+import type {Move} from '../../../domain/move/types';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useServices} from '../../../services/ServicesContext';
+import {RADIUS, SPACING} from '../../../utils/sizes';
+import {FIXED_COLORS} from '../../../utils/themes';
+import {MoveCover} from '../../../widgets/MoveCover';
+import {formatMoveDetails} from '../../../widgets/MovePicker';
+
+const OVERLAY_COLORS = [
+  FIXED_COLORS.clear,
+  FIXED_COLORS.scrim,
+  FIXED_COLORS.scrim,
+];
+const OVERLAY_LOCATIONS = [0, 0.5, 1];
+
+export const MoveCard = memo(function MoveCardContent({
+  move,
+}: {
+  move: Move;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {Gradient} = useServices();
+  const navigation = useAppNavigation();
+  const bpm = getMoveBpm(move);
+
+  return (
+    <Touchable
+      aria-label={move.name}
+      accessibilityHint={formatMoveDetails(move, t)}
+      onPress={() => navigation.navigate('Move', {moveId: move.id})}
+      style={styles.card}>
+      <MoveCover move={move} isLarge style={StyleSheet.absoluteFill} />
+      {bpm !== undefined && (
+        <View style={styles.bpmBadge}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            style={styles.text}>
+            {t('common.bpmValue', {bpm})}
+          </AppText>
+        </View>
+      )}
+      <Gradient
+        colors={OVERLAY_COLORS}
+        locations={OVERLAY_LOCATIONS}
+        style={styles.overlay}>
+        <AppText variant="label" numberOfLines={2} style={styles.text}>
+          {move.name}
+        </AppText>
+        {move.tags.length > 0 && (
+          <AppText variant="caption" numberOfLines={1} style={styles.text}>
+            {move.tags.join(' · ')}
+          </AppText>
+        )}
+      </Gradient>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    aspectRatio: 3 / 4,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+  },
+  bpmBadge: {
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+  overlay: {
+    paddingTop: 36,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  text: {color: FIXED_COLORS.onVideo},
+});

@@ -1,0 +1,2 @@
+export {MovePreview} from './MovePreview';
+export {useOpenLink} from './useOpenLink';
