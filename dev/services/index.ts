@@ -30,7 +30,7 @@ export async function createBrowserServices(): Promise<Services> {
   const files = await createBrowserFiles(STORAGE_OPTIONS);
   return {
     audio: createBrowserAudio(),
-    audioDecoder: createBrowserAudioDecoder(),
+    audioDecoder: createBrowserAudioDecoder(files),
     billing: browserBilling,
     camera: createBrowserCamera(files),
     clipboard: createBrowserClipboard(),

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Services} from '../services';
+import type {SoundJobs} from './beat/soundJobs';
 import type {MediaCollector} from './media/mediaCollector';
 import type {Persistence} from './persistence/types';
 import type {RootState} from './rootReducer';
@@ -15,6 +16,7 @@ export interface ThunkExtra {
   services: Services;
   persistence: Persistence;
   mediaCollector: MediaCollector;
+  soundJobs: SoundJobs;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

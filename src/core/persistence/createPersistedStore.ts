@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import pick from 'lodash/pick';
 import {persistReducer, persistStore, type Storage} from 'redux-persist';
 import type {Services} from '../../services';
+import {createSoundJobs} from '../beat/soundJobs';
 import {createMediaCollector} from '../media/mediaCollector';
 import {rootReducer, type RootState} from '../rootReducer';
 import {createAppStore, type AppStore} from '../store';
@@ -105,6 +106,7 @@ export async function createPersistedStore(
     services,
     persistence,
     mediaCollector,
+    soundJobs: createSoundJobs(),
   });
 
   await new Promise<void>(resolve => persistStore(store, null, resolve));

@@ -1,0 +1,2 @@
+export {BeatDetectionStatus} from './BeatDetectionStatus';
+export {useDetectionStatus} from './useDetectionStatus';

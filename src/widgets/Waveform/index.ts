@@ -1,0 +1,2 @@
+export {useWaveformPeaks} from './useWaveformPeaks';
+export {Waveform} from './Waveform';
