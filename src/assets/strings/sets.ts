@@ -9,7 +9,7 @@ export const sets = {
   fromBpm: 'from {{bpm}} BPM',
   practise: 'Practise {{name}}',
   name: 'Name',
-  namePlaceholder: 'Warm-up',
+  namePlaceholder: 'Such as “Tuesday warm-up”',
   nameError: {
     required: 'Give the set a name',
     tooLong: 'A name can have up to 80 characters',
@@ -21,10 +21,10 @@ export const sets = {
   notes: 'Notes',
   cover: {
     label: 'Cover',
-    choosePhoto: 'Choose a cover photo',
+    choosePhoto: 'Choose a photo',
     current: 'Chosen cover',
     fromMove: 'Cover from {{name}}',
-    hint: 'A photo, or the cover of one of its moves',
+    reset: 'Reset cover',
   },
   moves: {
     title: 'Moves',
@@ -41,7 +41,8 @@ export const sets = {
     remove: 'Remove from set',
     moved: '{{name}} is now {{position}} of {{total}}',
   },
-  saved: 'Set saved',
+  checkName: 'Check the name before you save.',
+  checkStartBpm: 'Check the starting BPM before you save.',
   delete: 'Delete set',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Its moves stay in your Library.',

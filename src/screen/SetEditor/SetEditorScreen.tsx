@@ -1,6 +1,155 @@
-import type {ReactElement} from 'react';
-import {ScreenFrame} from '../../components';
+import {FormikProvider, useFormik} from 'formik';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
+import {Button, FormTextField, ScreenFrame} from '../../components';
+import {deleteSet, saveSet} from '../../core/slices/sets.slice';
+import {
+  createEmptySet,
+  parseSetFormValues,
+  setFormSchema,
+  toSetFormValues,
+  type SetNameError,
+} from '../../domain/set/setForm';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCommitAction} from '../../hooks/useCommitAction';
+import {useConfirm} from '../../hooks/useConfirm';
+import {useAppSelector} from '../../hooks/useStore';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
+import {useServices} from '../../services/ServicesContext';
+import type {ScreenProps} from '../../utils/routes';
+import {SPACING} from '../../utils/sizes';
+import {showToast} from '../../utils/toast';
+import {SetDetailFields} from './SetDetailFields';
+import {SetItemList} from './SetItemList';
 
-export function SetEditorScreen(): ReactElement {
-  return <ScreenFrame title="SetEditor" />;
+export function SetEditorScreen({
+  route,
+}: ScreenProps<'SetEditor'>): ReactElement {
+  const {t} = useTranslation();
+  const {createId} = useServices();
+  const navigation = useAppNavigation();
+  const commitAction = useCommitAction();
+  const requestConfirmation = useConfirm();
+  const [setId] = useState(() => route.params?.setId ?? createId());
+  const savedSet = useAppSelector(state => state.sets[setId]);
+  const [initialValues] = useState(() =>
+    toSetFormValues(
+      savedSet ?? createEmptySet(setId, new Date().toISOString()),
+    ),
+  );
+
+  const form = useFormik({
+    initialValues,
+    validationSchema: setFormSchema,
+    async onSubmit(values, {resetForm}) {
+      const isSaved = await commitAction(saveSet(parseSetFormValues(values)));
+      if (isSaved) {
+        resetForm({values});
+      }
+      return isSaved;
+    },
+  });
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
+  const nameError = form.touched.name
+    ? (form.errors.name as SetNameError | undefined)
+    : undefined;
+
+  async function submitSet(): Promise<boolean> {
+    const errors = await form.validateForm();
+    // The invalid field may be scrolled out of view.
+    if (errors.name || errors.startBpm) {
+      showToast(
+        'error',
+        t(errors.name ? 'sets.checkName' : 'sets.checkStartBpm'),
+      );
+    }
+    return Boolean(await form.submitForm());
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (await submitSet()) {
+      closeScreen();
+    }
+  }
+
+  async function saveAndPractise(): Promise<void> {
+    if (!form.dirty || (await submitSet())) {
+      navigation.navigate('Studio', {refType: 'set', refId: setId});
+    }
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('sets.deleteTitle', {name: savedSet.name}),
+      message: t('sets.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await commitAction(deleteSet(setId)))) {
+      closeScreen();
+    }
+  }
+
+  return (
+    <FormikProvider value={form}>
+      {/* On iOS the list adjusts its own insets for the keyboard. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={styles.screen}>
+        <ScreenFrame
+          layout="fill"
+          title={t(savedSet ? 'sets.editSet' : 'sets.newSet')}
+          onBack={navigation.goBack}
+          footer={
+            <View style={styles.footer}>
+              <Button
+                variant="secondary"
+                icon="dance-ballroom"
+                label={t('common.practise')}
+                disabled={form.values.items.length === 0 || form.isSubmitting}
+                onPress={saveAndPractise}
+              />
+              <Button
+                label={t('common.save')}
+                isBusy={form.isSubmitting}
+                onPress={saveAndClose}
+                style={styles.mainAction}
+              />
+            </View>
+          }>
+          <SetItemList
+            header={
+              <FormTextField
+                name="name"
+                label={t('sets.name')}
+                placeholder={t('sets.namePlaceholder')}
+                error={nameError && t(`sets.nameError.${nameError}`)}
+              />
+            }
+            footer={
+              <>
+                <SetDetailFields />
+                {savedSet && (
+                  <Button
+                    variant="plainDanger"
+                    icon="trash-can-outline"
+                    label={t('sets.delete')}
+                    onPress={confirmDelete}
+                  />
+                )}
+              </>
+            }
+          />
+        </ScreenFrame>
+      </KeyboardAvoidingView>
+    </FormikProvider>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  mainAction: {flexGrow: 1},
+});

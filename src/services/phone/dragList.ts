@@ -1,3 +1,3 @@
 import type {DragListService} from '../dragList';
 
-export const phoneDragList: DragListService = {};
+export const phoneDragList: DragListService = {isScrollGestureEnabled: true};

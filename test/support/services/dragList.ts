@@ -1,3 +1,3 @@
 export function createFakeDragList() {
-  return {};
+  return {isScrollGestureEnabled: true};
 }
