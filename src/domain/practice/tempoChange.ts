@@ -22,3 +22,17 @@ export function findUpcomingBpm(
     getBeatPosition(section, positionMs);
   return remainingBeats <= section.beatsPerCount ? nextSection.bpm : null;
 }
+
+/** The BPM at `positionMs`. In a rest, that of the next counted section. */
+export function findCurrentBpm(
+  sections: readonly CountSection[],
+  positionMs: number,
+): number | null {
+  'worklet';
+  const sectionIndex = findSectionIndex(sections, positionMs);
+  return (
+    sections.find(
+      (section, index) => index >= sectionIndex && section.kind === 'counted',
+    )?.bpm ?? null
+  );
+}

@@ -1,1 +1,1 @@
-export {useClick} from './useClick';
+export {CLICK_TONES, useClick} from './useClick';

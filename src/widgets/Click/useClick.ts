@@ -10,7 +10,7 @@ import type {Tone} from '../../services/audio';
 import {useServices} from '../../services/ServicesContext';
 import type {Playback} from '../Player';
 
-const CLICK_TONES: Record<ClickKind, Tone> = {
+export const CLICK_TONES: Record<ClickKind, Tone> = {
   accent: {frequencyHz: 1760, durationMs: 70, volume: 1},
   beat: {frequencyHz: 1175, durationMs: 55, volume: 0.7},
   subdivision: {frequencyHz: 880, durationMs: 35, volume: 0.25},

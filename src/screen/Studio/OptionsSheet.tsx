@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChoiceChips, Icon, ListRow, Sheet} from '../../components';
+import type {SheetProps} from '../../components/Sheet';
+import {SUBDIVISIONS} from '../../domain/count/types';
+import {getTrackName} from '../../domain/routine/labels';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import type {ControlsProps} from './usePracticeControls';
+import type {Reference} from './useReference';
+
+const SUBDIVISION_CHOICES = ['saved', ...SUBDIVISIONS] as const;
+
+interface OptionsSheetProps
+  extends ControlsProps, Pick<SheetProps, 'isOpen' | 'onClose'> {
+  reference: Reference;
+}
+
+export function OptionsSheet({
+  reference,
+  controls,
+  isOpen,
+  onClose,
+}: OptionsSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const speakerDelayMs = useAppSelector(state => state.settings.speakerDelayMs);
+  const trackNames =
+    reference.type === 'routine' ? reference.routine.trackNames : [];
+  const chevron = <Icon name="chevron-right" tone="textMuted" />;
+
+  return (
+    <Sheet title={t('studio.options')} isOpen={isOpen} onClose={onClose}>
+      {trackNames.length > 1 && (
+        <ChoiceChips
+          label={t('studio.track')}
+          options={trackNames.map((_name, track) => ({
+            value: track,
+            label: getTrackName(trackNames, track, t),
+          }))}
+          value={controls.track}
+          onChange={controls.setTrack}
+        />
+      )}
+      <ChoiceChips
+        label={t('studio.subdivision')}
+        options={SUBDIVISION_CHOICES.map(value => ({
+          value,
+          label: t(`studio.subdivisions.${value}`),
+        }))}
+        value={controls.subdivisionOverride ?? 'saved'}
+        onChange={choice =>
+          controls.setSubdivisionOverride(choice === 'saved' ? null : choice)
+        }
+      />
+      <ListRow
+        icon="metronome"
+        title={t('studio.editCounts')}
+        subtitle={t('studio.editCountsDescription')}
+        trailing={chevron}
+        onPress={() => {
+          onClose();
+          controls.openCountEditor();
+        }}
+      />
+      <ListRow
+        icon="speaker-bluetooth"
+        title={t('studio.speakerDelay.title')}
+        subtitle={t('studio.speakerDelay.value', {delayMs: speakerDelayMs})}
+        trailing={chevron}
+        onPress={() => {
+          onClose();
+          navigation.navigate('SpeakerDelay');
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,124 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../../components';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {createStylesHook} from '../../hooks/createStylesHook';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
+import {FIXED_COLORS} from '../../utils/themes';
+import {PlayButton, type Playback} from '../../widgets/Player';
+
+const SIDE_PANEL_WIDTH = 328;
+
+interface StudioLayoutProps {
+  title: string;
+  subtitle?: string;
+  playback: Playback;
+  picture: ReactNode;
+  count: ReactNode;
+  controlPanel: ReactNode;
+}
+
+/** Both orientations share one tree, so that rotating never reloads the video. */
+export function StudioLayout({
+  title,
+  subtitle,
+  playback,
+  picture,
+  count,
+  controlPanel,
+}: StudioLayoutProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const isLandscape = width > height;
+  const buttonVariant = isLandscape ? 'muted' : 'plain';
+  const safeArea = {
+    paddingTop: isLandscape ? insets.top : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
+
+  const actions = (
+    <>
+      {!areControlsVisible && <PlayButton playback={playback} />}
+      <IconButton
+        variant={buttonVariant}
+        icon={areControlsVisible ? 'arrow-expand' : 'arrow-collapse'}
+        label={t(
+          areControlsVisible ? 'studio.hideControls' : 'studio.showControls',
+        )}
+        onPress={() => setAreControlsVisible(!areControlsVisible)}
+      />
+    </>
+  );
+
+  return (
+    <View style={styles.screen}>
+      {!isLandscape && (
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={navigation.goBack}
+        />
+      )}
+      <View style={[styles.body, isLandscape && styles.row, safeArea]}>
+        <View style={styles.picture}>
+          {picture}
+          {isLandscape && (
+            <View style={styles.overlayBar}>
+              <IconButton
+                variant={buttonVariant}
+                icon="chevron-left"
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+                style={styles.backButton}
+              />
+              {actions}
+            </View>
+          )}
+        </View>
+        <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+          {count}
+          {areControlsVisible && (
+            <ScrollView alwaysBounceVertical={false} style={styles.controls}>
+              {controlPanel}
+            </ScrollView>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  screen: {flex: 1, backgroundColor: FIXED_COLORS.video},
+  body: {flex: 1, backgroundColor: palette.page},
+  row: {flexDirection: 'row'},
+  picture: {flex: 1, minHeight: 150, backgroundColor: FIXED_COLORS.video},
+  overlayBar: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  backButton: {marginRight: 'auto'},
+  bottomPanel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  sidePanel: {width: SIDE_PANEL_WIDTH, justifyContent: 'center'},
+  controls: {flexGrow: 0},
+}));
