@@ -4,5 +4,9 @@ import {createTonePlayer} from '../../src/services/tonePlayer';
 
 /** A browser has no audio session to configure. */
 export function createBrowserAudio(): AudioService {
-  return {acquireSession: () => noop, playTone: createTonePlayer().playTone};
+  return {
+    acquireSession: () => noop,
+    subscribeToInterruption: () => noop,
+    playTone: createTonePlayer().playTone,
+  };
 }

@@ -23,4 +23,6 @@ export interface AudioService {
   acquireSession(mode: AudioSessionMode): () => void;
   /** Schedules `tone` on the audio clock and returns its cancel function. */
   playTone(tone: Tone, delayMs?: number): () => void;
+  /** Reports a phone call or an alarm. Returns the unsubscribe function. */
+  subscribeToInterruption(listener: () => void): () => void;
 }

@@ -137,7 +137,7 @@ export function wrapClock(
 function isStartConfirmed(clock: ClockState, reading: Reading): boolean {
   const advanceMs = reading.positionMs - clock.anchorPositionMs;
   const elapsedMs = reading.timeMs - clock.anchorTimeMs;
-  // iOS plays at rate 1 for 100 ms whenever it leaves another rate.
+  // A slower rate may reach the player after the seek does.
   const maxAdvanceMs = elapsedMs * Math.max(1, clock.rate) + SEEK_TOLERANCE_MS;
   return (
     advanceMs >= MIN_ADVANCE_MS &&

@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import {Platform} from 'react-native';
 import {AudioManager, type SessionOptions} from 'react-native-audio-api';
 import type {AudioService, AudioSessionMode} from '../audio';
 import {createTonePlayer} from '../tonePlayer';
@@ -49,4 +50,21 @@ export const phoneAudio: AudioService = {
     };
   },
   playTone: tonePlayer.playTone,
+  subscribeToInterruption(listener) {
+    // On Android, observing would take the audio focus from the player, which
+    // reports its loss itself.
+    if (Platform.OS !== 'ios') {
+      return noop;
+    }
+    AudioManager.observeAudioInterruptions(true);
+    const subscription = AudioManager.addSystemEventListener(
+      'interruption',
+      ({type}) => {
+        if (type === 'began') {
+          listener();
+        }
+      },
+    );
+    return () => subscription?.remove();
+  },
 };

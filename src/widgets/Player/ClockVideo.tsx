@@ -2,7 +2,6 @@ import {
   useEffect,
   useMemo,
   useRef,
-  useState,
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
@@ -43,12 +42,6 @@ export function ClockVideo({
     () => clock.state.phase === 'paused',
   );
   const rate = useSyncExternalStore(subscribe, () => clock.state.rate);
-
-  // On iOS a rate change makes a paused player run for 100 ms, so it is deferred.
-  const [playerRate, setPlayerRate] = useState(rate);
-  if (!isPaused && playerRate !== rate) {
-    setPlayerRate(rate);
-  }
 
   const player = useMemo<PlayerHandle>(
     () => ({
@@ -100,7 +93,7 @@ export function ClockVideo({
       testID="clock-video"
       source={videoSource}
       paused={isPaused}
-      rate={playerRate}
+      rate={rate}
       muted={isMuted}
       resizeMode="contain"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}

@@ -109,6 +109,11 @@ export function usePlayback({
     }, [audio, transport]),
   );
 
+  useEffect(
+    () => audio.subscribeToInterruption(transport.pause),
+    [audio, transport],
+  );
+
   useAppState({
     onChange: appState => {
       if (appState === 'background') {

@@ -4,9 +4,16 @@ import {getButton, openTab} from './app';
 
 const SLIDER_THUMB_WIDTH = 20;
 
-export async function openStudio(page: Page, list: 'Moves' | 'Sets' | 'Routines', name: string): Promise<void> {
+export async function openStudio(
+  page: Page,
+  list: 'Moves' | 'Sets' | 'Routines',
+  name: string,
+): Promise<void> {
   await openTab(page, 'Studio');
-  await page.getByRole('tablist', {name: 'What to practise'}).getByRole('tab', {name: list}).click();
+  await page
+    .getByRole('tablist', {name: 'What to practise'})
+    .getByRole('tab', {name: list})
+    .click();
   await getButton(page, `Practise ${name}`).click();
 }
 
@@ -16,7 +23,9 @@ export function getSlider(page: Page, name: string): Locator {
 
 /** The numeral that is drawn. The others are transparent. */
 export function getDisplayedNumeral(page: Page): Locator {
-  return page.locator('[data-testid="count-numeral"][style*="opacity: 1"]').filter({visible: true});
+  return page
+    .locator('[data-testid="count-numeral"][style*="opacity: 1"]')
+    .filter({visible: true});
 }
 
 /** The media element that drives the clock. */
@@ -25,7 +34,9 @@ export function getClockMedia(page: Page): Locator {
 }
 
 export function readMediaPositionMs(page: Page): Promise<number> {
-  return getClockMedia(page).evaluate((media: HTMLVideoElement) => Math.round(media.currentTime * 1000));
+  return getClockMedia(page).evaluate((media: HTMLVideoElement) =>
+    Math.round(media.currentTime * 1000),
+  );
 }
 
 /** Taps the scrubber at `fraction` of its length. */
@@ -41,6 +52,10 @@ export async function dragSpeedSlider(page: Page, rate: number): Promise<void> {
   const {x, y, width, height} = (await slider.boundingBox())!;
   const fraction = (rate - MIN_RATE) / (FULL_RATE - MIN_RATE);
   await page.mouse.down();
-  await page.mouse.move(x + SLIDER_THUMB_WIDTH / 2 + (width - SLIDER_THUMB_WIDTH) * fraction, y + height / 2, {steps: 3});
+  await page.mouse.move(
+    x + SLIDER_THUMB_WIDTH / 2 + (width - SLIDER_THUMB_WIDTH) * fraction,
+    y + height / 2,
+    {steps: 3},
+  );
   await page.mouse.up();
 }
