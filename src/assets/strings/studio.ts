@@ -84,7 +84,7 @@ export const studio = {
   picker: {
     label: 'What to practise',
     search: 'Find something to practise',
-    practise: 'Practise {{name}}',
+    hint: 'Opens it in the Studio',
     moveCount_one: '{{count}} move',
     moveCount_other: '{{count}} moves',
     noMatchTitle: 'Nothing matches',

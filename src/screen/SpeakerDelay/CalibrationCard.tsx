@@ -31,7 +31,7 @@ export function CalibrationCard({
       <View
         accessible
         role="button"
-        aria-label={t('studio.speakerDelay.tap')}
+
         aria-disabled={!isRunning}
         onStartShouldSetResponder={() => isRunning}
         onResponderGrant={recordTap}

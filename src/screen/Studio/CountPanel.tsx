@@ -1,7 +1,6 @@
-import clamp from 'lodash/clamp';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner, Button} from '../../components';
 import {SPACING} from '../../utils/sizes';
 import {CountDisplay} from '../../widgets/CountDisplay';
@@ -9,25 +8,17 @@ import {CurrentNotes} from '../../widgets/CountNotes';
 import type {ControlsProps} from './usePracticeControls';
 import type {Reference} from './useReference';
 
-// At the minimum, digits are 11 mm tall: 2.5 times what 6/6 vision reads at 3 m.
-const MIN_NUMERAL_SIZE = 100;
-const MAX_NUMERAL_SIZE = 170;
-const NUMERAL_HEIGHT_SHARE = {portrait: 0.17, landscape: 0.34};
+interface CountPanelProps extends ControlsProps {
+  reference: Reference;
+  numeralSize: number;
+}
 
 export function CountPanel({
   reference,
   controls: {playback, sections, openCountEditor},
-}: ControlsProps & {reference: Reference}): ReactElement {
+  numeralSize,
+}: CountPanelProps): ReactElement {
   const {t} = useTranslation();
-  const {width, height} = useWindowDimensions();
-  const heightShare =
-    NUMERAL_HEIGHT_SHARE[width > height ? 'landscape' : 'portrait'];
-  const numeralSize = clamp(
-    Math.round(height * heightShare),
-    MIN_NUMERAL_SIZE,
-    MAX_NUMERAL_SIZE,
-  );
-
   return (
     <View style={styles.panel}>
       {sections.some(section => section.kind === 'counted') ? (
@@ -56,5 +47,5 @@ export function CountPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
+  panel: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},
 });

@@ -85,7 +85,7 @@ export function ReferencePickerScreen(): ReactElement {
           }
           renderItem={({item}) => (
             <ListRow
-              aria-label={t('studio.picker.practise', {name: item.name})}
+              accessibilityHint={t('studio.picker.hint')}
               title={item.name}
               subtitle={item.formatDetails()}
               leading={<MoveThumbnail move={item.cover} />}

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
@@ -10,14 +11,18 @@ import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
 import {FIXED_COLORS} from '../../utils/themes';
 import {PlayButton, type Playback} from '../../widgets/Player';
 
-const SIDE_PANEL_WIDTH = 328;
+const SIDE_PANEL_WIDTH = 340;
+/** Digits are then 11 mm tall, 2.5 times what normal sight reads at 3 m. */
+const MIN_NUMERAL_SIZE = 100;
+const MAX_NUMERAL_SIZE = 170;
+const NUMERAL_HEIGHT_SHARE = 0.16;
 
 interface StudioLayoutProps {
   title: string;
   subtitle?: string;
   playback: Playback;
   picture: ReactNode;
-  count: ReactNode;
+  renderCount(numeralSize: number): ReactNode;
   controlPanel: ReactNode;
 }
 
@@ -27,7 +32,7 @@ export function StudioLayout({
   subtitle,
   playback,
   picture,
-  count,
+  renderCount,
   controlPanel,
 }: StudioLayoutProps): ReactElement {
   const {t} = useTranslation();
@@ -38,6 +43,14 @@ export function StudioLayout({
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const isLandscape = width > height;
   const buttonVariant = isLandscape ? 'muted' : 'plain';
+  const numeralSize =
+    isLandscape && !areControlsVisible
+      ? MAX_NUMERAL_SIZE
+      : clamp(
+          Math.round(height * NUMERAL_HEIGHT_SHARE),
+          MIN_NUMERAL_SIZE,
+          MAX_NUMERAL_SIZE,
+        );
   const safeArea = {
     paddingTop: isLandscape ? insets.top : 0,
     paddingLeft: insets.left,
@@ -86,7 +99,7 @@ export function StudioLayout({
           )}
         </View>
         <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
-          {count}
+          {renderCount(numeralSize)}
           {areControlsVisible && (
             <ScrollView alwaysBounceVertical={false} style={styles.controls}>
               {controlPanel}
@@ -102,7 +115,7 @@ const useStyles = createStylesHook(palette => ({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.video},
   body: {flex: 1, backgroundColor: palette.page},
   row: {flexDirection: 'row'},
-  picture: {flex: 1, minHeight: 150, backgroundColor: FIXED_COLORS.video},
+  picture: {flex: 1, minHeight: 120, backgroundColor: FIXED_COLORS.video},
   overlayBar: {
     position: 'absolute',
     top: SPACING.sm,

@@ -25,7 +25,13 @@ function Studio({reference, startingPoint}: StudioProps): ReactElement {
       subtitle={reference.setName}
       playback={controls.playback}
       picture={<ReferenceView reference={reference} controls={controls} />}
-      count={<CountPanel reference={reference} controls={controls} />}
+      renderCount={numeralSize => (
+        <CountPanel
+          numeralSize={numeralSize}
+          reference={reference}
+          controls={controls}
+        />
+      )}
       controlPanel={<ControlPanel reference={reference} controls={controls} />}
     />
   );

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {FULL_RATE, MIN_RATE} from '../../../src/domain/practice/speed';
-import {getButton, openTab} from './app';
+import {openTab} from './app';
 
 const SLIDER_THUMB_WIDTH = 20;
 
@@ -14,7 +14,10 @@ export async function openStudio(
     .getByRole('tablist', {name: 'What to practise'})
     .getByRole('tab', {name: list})
     .click();
-  await getButton(page, `Practise ${name}`).click();
+  await page
+    .getByRole('button')
+    .filter({has: page.getByText(name, {exact: true})})
+    .click();
 }
 
 export function getSlider(page: Page, name: string): Locator {
