@@ -17,6 +17,7 @@ export const routines = {
   nameTooLong: 'A name can have up to 80 characters',
   rename: 'Rename',
   length: 'Length',
+  lengthWithoutMusic: 'Length without music',
   lengthHint: 'Minutes and seconds, such as 1:30',
   lengthInvalid: 'Type minutes and seconds, such as 1:30',
   lengthOutOfRange: 'A routine lasts from 0:05 to 2 hours. Type it like 1:30.',
