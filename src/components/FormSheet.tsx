@@ -1,12 +1,19 @@
-import {FormikProvider, useFormik, type FormikConfig, type FormikValues} from 'formik';
+import {
+  FormikProvider,
+  useFormik,
+  type FormikConfig,
+  type FormikValues,
+} from 'formik';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../hooks/useConfirm';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
-interface FormSheetProps<Values extends FormikValues>
-  extends Pick<FormikConfig<Values>, 'initialValues' | 'validate' | 'validationSchema'> {
+interface FormSheetProps<Values extends FormikValues> extends Pick<
+  FormikConfig<Values>,
+  'initialValues' | 'validate' | 'validationSchema'
+> {
   title: string;
   submitLabel: string;
   isSubmitDisabled?: boolean;
@@ -68,7 +75,12 @@ export function FormSheet<Values extends FormikValues>({
         onClose={() => setIsOpen(false)}
         onDismissed={handleDismissed}
         footer={
-          <Button label={submitLabel} isBusy={form.isSubmitting} disabled={isSubmitDisabled || !isOpen} onPress={form.submitForm} />
+          <Button
+            label={submitLabel}
+            isBusy={form.isSubmitting}
+            disabled={isSubmitDisabled || !isOpen}
+            onPress={form.submitForm}
+          />
         }>
         {children}
       </Sheet>

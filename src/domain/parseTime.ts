@@ -8,14 +8,20 @@ const CLOCK_PATTERN = /^(?:(\d+):)?(\d*):([0-5]\d(?:[.,]\d*)?)$/;
  * decimals. Null for any other text.
  */
 export function parseTime(text: string): number | null {
-  const normalizedText = text.normalize('NFKC').trim().replace(/\s*(:|s)\s*/gi, '$1');
-  const [, hours = '', minutes = '', clockSeconds] = CLOCK_PATTERN.exec(normalizedText) ?? [];
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s*(:|s)\s*/gi, '$1');
+  const [, hours = '', minutes = '', clockSeconds] =
+    CLOCK_PATTERN.exec(normalizedText) ?? [];
   const seconds = clockSeconds ?? SECONDS_PATTERN.exec(normalizedText)?.[1];
   if (seconds === undefined) {
     return null;
   }
   const totalMinutes = Number(hours) * 60 + Number(minutes);
-  return Math.round((totalMinutes * 60 + Number(seconds.replace(',', '.'))) * 1000);
+  return Math.round(
+    (totalMinutes * 60 + Number(seconds.replace(',', '.'))) * 1000,
+  );
 }
 
 /** The inverse of `parseTime`, such as "0:08" or "0:08.667". */

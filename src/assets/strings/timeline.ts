@@ -22,7 +22,15 @@ export const timeline = {
     noCues: 'Cues flash on screen as you dance',
     cuesLocked: 'With Pro, cues flash as you dance',
     select:
-      'Swipe to travel, pinch to zoom. Tap a move to edit it, or hold it to drag.',
+      'Swipe to scroll, pinch to zoom. Tap a move to edit it, or hold it to drag.',
+  },
+  tools: {
+    earlier: 'Earlier',
+    later: 'Later',
+    shorter: 'Shorter',
+    longer: 'Longer',
+    track: 'Track',
+    repeat: 'Repeat',
   },
   selection: {
     earlier: 'One count earlier',
@@ -39,8 +47,6 @@ export const timeline = {
   trackNumber: 'Track {{number}}',
   trackOptions: '{{name}} options',
   track: {
-    watch: 'Use this track',
-    watchDescription: 'It plays in the preview, and new moves land on it',
     rename: 'Rename track',
     name: 'Track name',
     namePlaceholder: 'Front line, Follower, Solo…',

@@ -19,7 +19,9 @@ export class VideoAsMusicError extends Error {
   override name = 'VideoAsMusicError';
 }
 
-function inspectMusic(path: string): AppThunk<Promise<{durationMs: number; extension: string}>> {
+function inspectMusic(
+  path: string,
+): AppThunk<Promise<{durationMs: number; extension: string}>> {
   return async dispatch => {
     const info = await dispatch(probeMedia(path));
     const extension = MUSIC_EXTENSIONS[info.extension];
@@ -30,14 +32,20 @@ function inspectMusic(path: string): AppThunk<Promise<{durationMs: number; exten
       throw new UnusableMediaError('notMedia');
     }
     if (!extension) {
-      throw new UnusableMediaError('unsupportedFormat', info.extension.toUpperCase());
+      throw new UnusableMediaError(
+        'unsupportedFormat',
+        info.extension.toUpperCase(),
+      );
     }
     return {durationMs: info.durationMs, extension};
   };
 }
 
 function getMusicName(fileName: string): string {
-  const stem = fileName.normalize('NFC').replace(MUSIC_EXTENSION_PATTERN, '').trim();
+  const stem = fileName
+    .normalize('NFC')
+    .replace(MUSIC_EXTENSION_PATTERN, '')
+    .trim();
   return truncate(stem || fileName, {length: MAX_NAME_LENGTH, omission: '…'});
 }
 

@@ -1,9 +1,14 @@
 import {createSection} from '../count/section';
 import type {Routine} from './types';
 
-export type RoutineMusic = Required<Pick<Routine, 'musicPath' | 'musicName' | 'musicDurationMs'>>;
+export type RoutineMusic = Required<
+  Pick<Routine, 'musicPath' | 'musicName' | 'musicDurationMs'>
+>;
 
-type RoutineFields = Pick<Routine, 'id' | 'name' | 'musicPath' | 'musicName' | 'musicDurationMs'>;
+type RoutineFields = Pick<
+  Routine,
+  'id' | 'name' | 'musicPath' | 'musicName' | 'musicDurationMs'
+>;
 
 export function createRoutine(fields: RoutineFields, now: Date): Routine {
   return {

@@ -6,7 +6,10 @@ import {parseTime} from '../parseTime';
 const MIN_ROUTINE_DURATION_MS = 5000;
 
 export function createNameSchema(t: TFunction): StringSchema {
-  return string().trim().required(t('routines.nameRequired')).max(MAX_NAME_LENGTH, t('routines.nameTooLong'));
+  return string()
+    .trim()
+    .required(t('routines.nameRequired'))
+    .max(MAX_NAME_LENGTH, t('routines.nameTooLong'));
 }
 
 export function createLengthSchema(t: TFunction): StringSchema {
@@ -16,7 +19,8 @@ export function createLengthSchema(t: TFunction): StringSchema {
       return createError({message: t('routines.lengthInvalid')});
     }
     return (
-      (durationMs >= MIN_ROUTINE_DURATION_MS && durationMs <= MAX_MEDIA_DURATION_MS) ||
+      (durationMs >= MIN_ROUTINE_DURATION_MS &&
+        durationMs <= MAX_MEDIA_DURATION_MS) ||
       createError({message: t('routines.lengthOutOfRange')})
     );
   });

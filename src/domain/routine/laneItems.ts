@@ -1,8 +1,11 @@
 import {snapToCount} from '../count/snapToCount';
 import type {CountSection} from '../count/types';
+import {putClip} from './clipEdits';
 import {offsetByCounts} from './countSpans';
+import {putCue} from './cueEdits';
 import {dragSpan, type DragHandle} from './dragSpan';
-import type {Cue, TimelineClip, TimeSpan} from './types';
+import {acceptEdit, type EditResult} from './editResult';
+import type {Cue, Routine, TimelineClip, TimeSpan} from './types';
 
 /** A clip or a cue, reduced to what selecting and dragging need. */
 export interface LaneItem extends TimeSpan {
@@ -82,4 +85,18 @@ export function dragItem(
         ? Math.min(Math.max(pointerLane, 0), trackCount - 1)
         : item.lane,
   };
+}
+
+export function dropItem(
+  routine: Routine,
+  {id, lane, startMs, endMs}: LaneItem,
+): EditResult {
+  const clip = routine.clips.find(other => other.id === id);
+  if (clip) {
+    return putClip(routine, {...clip, track: lane, startMs, endMs});
+  }
+  const cue = routine.cues.find(other => other.id === id);
+  return cue
+    ? putCue(routine, {...cue, atMs: startMs, durationMs: endMs - startMs})
+    : acceptEdit(routine);
 }

@@ -1,10 +1,24 @@
+import {putClip} from './clipEdits';
 import {acceptEdit, refuseEdit, type EditResult} from './editResult';
-import {MAX_TRACK_COUNT, type Routine} from './types';
+import {MAX_TRACK_COUNT, type Routine, type TimelineClip} from './types';
 
 export function addTrack(routine: Routine): EditResult {
   return routine.trackNames.length >= MAX_TRACK_COUNT
     ? refuseEdit('trackOutOfRange')
     : acceptEdit({...routine, trackNames: [...routine.trackNames, '']});
+}
+
+/** Creates `track` when it is the one after the last. */
+export function moveClipToTrack(
+  routine: Routine,
+  clip: TimelineClip,
+  track: number,
+): EditResult {
+  const result =
+    track === routine.trackNames.length
+      ? addTrack(routine)
+      : acceptEdit(routine);
+  return result.ok ? putClip(result.routine, {...clip, track}) : result;
 }
 
 export function renameTrack(

@@ -1,6 +1,7 @@
 import type {CountSection, CountSource} from '../count/types';
 
 export const MAX_TRACK_COUNT = 4;
+export const MAX_TRACK_NAME_LENGTH = 30;
 export const MAX_CUE_TEXT_LENGTH = 30;
 export const DEFAULT_CUE_DURATION_MS = 1500;
 export const DEFAULT_ROUTINE_DURATION_MS = 60_000;

@@ -9,6 +9,9 @@ import {
   type TimeSpan,
 } from './types';
 
+export type CueViolation =
+  'cueOutOfRange' | 'cueTooShort' | 'cueTextEmpty' | 'cueTextTooLong';
+
 /** Each reason has a message under `timeline.violation`. */
 export type TimelineViolation =
   | 'clipsOverlap'
@@ -17,10 +20,7 @@ export type TimelineViolation =
   | 'trackOutOfRange'
   | 'firstSectionNotAtZero'
   | 'sectionsUnsorted'
-  | 'cueOutOfRange'
-  | 'cueTooShort'
-  | 'cueTextEmpty'
-  | 'cueTextTooLong';
+  | CueViolation;
 
 export type Timeline = Pick<
   Routine,
@@ -67,7 +67,7 @@ export function validateClip(
 export function validateCue(
   cue: Omit<Cue, 'id'>,
   durationMs: number,
-): TimelineViolation | null {
+): CueViolation | null {
   if (cue.atMs < 0 || cue.atMs >= durationMs) {
     return 'cueOutOfRange';
   }

@@ -8,13 +8,25 @@ import {startBeatDetection} from '../../core/beat';
 import {saveRoutine} from '../../core/slices/routines.slice';
 import {formatDuration} from '../../domain/formatDuration';
 import {parseTime} from '../../domain/parseTime';
-import {createRoutine, type RoutineMusic} from '../../domain/routine/createRoutine';
-import {createLengthSchema, createNameSchema} from '../../domain/routine/formSchemas';
+import {
+  createRoutine,
+  type RoutineMusic,
+} from '../../domain/routine/createRoutine';
+import {
+  createLengthSchema,
+  createNameSchema,
+} from '../../domain/routine/formSchemas';
 import {DEFAULT_ROUTINE_DURATION_MS} from '../../domain/routine/types';
 import {useCommitAction} from '../../hooks/useCommitAction';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useServices} from '../../services/ServicesContext';
-import {LengthField, MusicImportProgress, NameField, useMusicImport, type MusicImport} from '../../widgets/RoutineForms';
+import {
+  LengthField,
+  MusicImportProgress,
+  NameField,
+  useMusicImport,
+  type MusicImport,
+} from '../../widgets/RoutineForms';
 
 interface NewRoutineValues {
   name: string;
@@ -34,15 +46,24 @@ interface MusicFieldsProps {
   onChoose(): void;
 }
 
-function MusicFields({musicImport, error, onChoose}: MusicFieldsProps): ReactElement {
+function MusicFields({
+  musicImport,
+  error,
+  onChoose,
+}: MusicFieldsProps): ReactElement {
   const {t} = useTranslation();
-  const {values, setValues, setFieldValue} = useFormikContext<NewRoutineValues>();
+  const {values, setValues, setFieldValue} =
+    useFormikContext<NewRoutineValues>();
 
   async function chooseMusic(): Promise<void> {
     onChoose();
     const music = await musicImport.importMusic();
     if (music) {
-      setValues(current => ({...current, music, name: current.name || music.musicName}));
+      setValues(current => ({
+        ...current,
+        music,
+        name: current.name || music.musicName,
+      }));
     }
   }
 
@@ -55,7 +76,13 @@ function MusicFields({musicImport, error, onChoose}: MusicFieldsProps): ReactEle
         icon="music-note"
         title={values.music.musicName}
         subtitle={formatDuration(values.music.musicDurationMs)}
-        trailing={<IconButton icon="trash-can-outline" label={t('routines.music.remove')} onPress={() => setFieldValue('music', null)} />}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label={t('routines.music.remove')}
+            onPress={() => setFieldValue('music', null)}
+          />
+        }
       />
     );
   }
@@ -79,7 +106,9 @@ interface NewRoutineSheetProps {
   onFinished(routineId: string | undefined): void;
 }
 
-export function NewRoutineSheet({onFinished}: NewRoutineSheetProps): ReactElement {
+export function NewRoutineSheet({
+  onFinished,
+}: NewRoutineSheetProps): ReactElement {
   const {t} = useTranslation();
   const {createId} = useServices();
   const dispatch = useAppDispatch();
@@ -88,10 +117,19 @@ export function NewRoutineSheet({onFinished}: NewRoutineSheetProps): ReactElemen
   const musicImport = useMusicImport(setMusicError);
   const createdIdRef = useRef<string>(undefined);
 
-  async function saveNewRoutine({name, music, duration}: NewRoutineValues): Promise<boolean> {
+  async function saveNewRoutine({
+    name,
+    music,
+    duration,
+  }: NewRoutineValues): Promise<boolean> {
     const id = createId();
-    const musicFields = music ?? {musicDurationMs: parseTime(duration) ?? DEFAULT_ROUTINE_DURATION_MS};
-    const routine = createRoutine({id, name: name.trim(), ...musicFields}, new Date());
+    const musicFields = music ?? {
+      musicDurationMs: parseTime(duration) ?? DEFAULT_ROUTINE_DURATION_MS,
+    };
+    const routine = createRoutine(
+      {id, name: name.trim(), ...musicFields},
+      new Date(),
+    );
     const isSaved = await commitAction(saveRoutine(routine));
     if (isSaved) {
       createdIdRef.current = id;
@@ -108,12 +146,18 @@ export function NewRoutineSheet({onFinished}: NewRoutineSheetProps): ReactElemen
       initialValues={INITIAL_VALUES}
       validationSchema={object({
         name: createNameSchema(t),
-        duration: string().when('music', ([music], schema) => (music ? schema : createLengthSchema(t))),
+        duration: string().when('music', ([music], schema) =>
+          music ? schema : createLengthSchema(t),
+        ),
       })}
       onSubmit={saveNewRoutine}
       onFinished={() => onFinished(createdIdRef.current)}>
       <NameField />
-      <MusicFields musicImport={musicImport} error={musicError} onChoose={() => setMusicError(undefined)} />
+      <MusicFields
+        musicImport={musicImport}
+        error={musicError}
+        onChoose={() => setMusicError(undefined)}
+      />
     </FormSheet>
   );
 }

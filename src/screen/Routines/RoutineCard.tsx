@@ -22,52 +22,102 @@ interface RoutineCardProps {
   onShowOptions(routine: Routine): void;
 }
 
-export const RoutineCard = memo(function RoutineCardView({routine, onOpen, onShowOptions}: RoutineCardProps): ReactElement {
+export const RoutineCard = memo(function RoutineCardView({
+  routine,
+  onOpen,
+  onShowOptions,
+}: RoutineCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {name, clips, sections, musicPath, musicName} = routine;
   const moveIds = useMemo(
-    () => uniq(sortBy(clips, 'startMs').map(clip => clip.moveId)).slice(0, MAX_COVER_COUNT),
+    () =>
+      uniq(sortBy(clips, 'startMs').map(clip => clip.moveId)).slice(
+        0,
+        MAX_COVER_COUNT,
+      ),
     [clips],
   );
-  const moves = useAppSelector(state => moveIds.flatMap(id => state.moves[id] ?? []), shallowEqual);
+  const moves = useAppSelector(
+    state => moveIds.flatMap(id => state.moves[id] ?? []),
+    shallowEqual,
+  );
   const details = [
     formatDuration(routine.musicDurationMs),
-    sections.some(section => section.kind === 'counted') && describeTempos(sections, t),
+    sections.some(section => section.kind === 'counted') &&
+      describeTempos(sections, t),
     t('routines.moveCount', {count: clips.length}),
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={styles.container}>
-      <Touchable aria-label={name} accessibilityHint={details} onPress={() => onOpen(routine.id)} style={styles.card}>
+      <Touchable
+        aria-label={name}
+        accessibilityHint={details}
+        onPress={() => onOpen(routine.id)}
+        style={styles.card}>
         <View style={styles.titles}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>{name}</AppText>
-          <AppText variant="caption" tone="textMuted">{details}</AppText>
+          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="caption" tone="textMuted">
+            {details}
+          </AppText>
         </View>
         {moves.length > 0 && (
           <View style={styles.covers}>
-            {moves.map(move => <MoveCover key={move.id} move={move} style={styles.fill} />)}
+            {moves.map(move => (
+              <MoveCover key={move.id} move={move} style={styles.fill} />
+            ))}
           </View>
         )}
         <TimelineMiniature routine={routine} />
         <View style={styles.music}>
-          <Icon name={musicPath ? 'music-note' : 'music-note-off'} size={16} tone="textMuted" />
-          <AppText variant="caption" tone="textMuted" numberOfLines={1} style={styles.fill}>
-            {musicPath ? (musicName ?? t('routines.music.label')) : t('routines.noMusic')}
+          <Icon
+            name={musicPath ? 'music-note' : 'music-note-off'}
+            size={16}
+            tone="textMuted"
+          />
+          <AppText
+            variant="caption"
+            tone="textMuted"
+            numberOfLines={1}
+            style={styles.fill}>
+            {musicPath
+              ? (musicName ?? t('routines.music.label'))
+              : t('routines.noMusic')}
           </AppText>
         </View>
       </Touchable>
-      <IconButton icon="dots-horizontal" label={t('routines.options', {name})} onPress={() => onShowOptions(routine)} style={styles.options} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('routines.options', {name})}
+        onPress={() => onShowOptions(routine)}
+        style={styles.options}
+      />
     </View>
   );
 });
 
 const useStyles = createStylesHook(palette => ({
   container: {marginBottom: SPACING.md},
-  card: {gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: palette.surface},
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.surface,
+  },
   titles: {gap: 2},
   name: {marginRight: SPACING.xxl},
-  covers: {height: 96, flexDirection: 'row', gap: 2, borderRadius: RADIUS.md, overflow: 'hidden'},
+  covers: {
+    height: 96,
+    flexDirection: 'row',
+    gap: 2,
+    borderRadius: RADIUS.md,
+    overflow: 'hidden',
+  },
   music: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   options: {position: 'absolute', top: 6, right: 6},
   fill: {flex: 1},

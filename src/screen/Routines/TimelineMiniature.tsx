@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
-import {MAX_TRACK_COUNT, type Routine, type TimeSpan} from '../../domain/routine/types';
+import {
+  MAX_TRACK_COUNT,
+  type Routine,
+  type TimeSpan,
+} from '../../domain/routine/types';
 import {usePalette} from '../../hooks/usePalette';
 
 const VIEW_WIDTH = 320;
@@ -10,7 +14,11 @@ const CUE_SIZE = 4;
 const CLIP_GAP = 1.5;
 
 /** Decorative. One path per track, however many clips it has. */
-export function TimelineMiniature({routine: {clips, cues, trackNames, musicDurationMs}}: {routine: Routine}): ReactElement {
+export function TimelineMiniature({
+  routine: {clips, cues, trackNames, musicDurationMs},
+}: {
+  routine: Routine;
+}): ReactElement {
   const palette = usePalette();
   const scale = VIEW_WIDTH / musicDurationMs;
   const tracksHeight = trackNames.length * ROW_HEIGHT;
@@ -23,22 +31,39 @@ export function TimelineMiniature({routine: {clips, cues, trackNames, musicDurat
   }
 
   return (
-    <Svg aria-hidden width="100%" height={height} viewBox={`0 0 ${VIEW_WIDTH} ${height}`} preserveAspectRatio="none">
+    <Svg
+      aria-hidden
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${VIEW_WIDTH} ${height}`}
+      preserveAspectRatio="none">
       <Path
-        d={trackNames.map((_name, track) => drawBar({startMs: 0, endMs: musicDurationMs}, track)).join('')}
+        d={trackNames
+          .map((_name, track) =>
+            drawBar({startMs: 0, endMs: musicDurationMs}, track),
+          )
+          .join('')}
         stroke={palette.surfaceMuted}
         strokeWidth={BAR_HEIGHT}
       />
       {trackNames.map((_name, track) => (
         <Path
           key={track}
-          d={clips.filter(clip => clip.track === track).map(clip => drawBar(clip, track)).join('')}
+          d={clips
+            .filter(clip => clip.track === track)
+            .map(clip => drawBar(clip, track))
+            .join('')}
           stroke={palette.chart[track]}
           strokeWidth={BAR_HEIGHT}
         />
       ))}
       <Path
-        d={cues.map(cue => `M${cue.atMs * scale} ${tracksHeight + CUE_SIZE / 2}h${CUE_SIZE}`).join('')}
+        d={cues
+          .map(
+            cue =>
+              `M${cue.atMs * scale} ${tracksHeight + CUE_SIZE / 2}h${CUE_SIZE}`,
+          )
+          .join('')}
         stroke={palette.chart[MAX_TRACK_COUNT]}
         strokeWidth={CUE_SIZE}
       />

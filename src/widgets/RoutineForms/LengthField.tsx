@@ -4,5 +4,7 @@ import {TimeField} from './TimeField';
 
 export function LengthField({label}: {label: string}): ReactElement {
   const {t} = useTranslation();
-  return <TimeField name="duration" label={label} hint={t('routines.lengthHint')} />;
+  return (
+    <TimeField name="duration" label={label} hint={t('routines.lengthHint')} />
+  );
 }

@@ -5,7 +5,11 @@ import {AppText, Button, ProgressBar} from '../../components';
 import {SPACING} from '../../utils/sizes';
 import type {MusicImport} from './useMusicImport';
 
-export function MusicImportProgress({musicImport}: {musicImport: MusicImport}): ReactElement {
+export function MusicImportProgress({
+  musicImport,
+}: {
+  musicImport: MusicImport;
+}): ReactElement {
   const {t} = useTranslation();
   const label = t('routines.music.importing');
   return (
@@ -14,12 +18,22 @@ export function MusicImportProgress({musicImport}: {musicImport: MusicImport}): 
         <AppText variant="label">{label}</AppText>
         <ProgressBar label={label} progress={musicImport.progress} />
       </View>
-      <Button isCompact variant="plain" label={t('common.cancel')} onPress={musicImport.cancelImport} />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('common.cancel')}
+        onPress={musicImport.cancelImport}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   progress: {flex: 1, gap: SPACING.xs},
 });

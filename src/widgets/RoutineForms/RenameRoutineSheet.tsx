@@ -7,7 +7,14 @@ import {createNameSchema} from '../../domain/routine/formSchemas';
 
 export function NameField(): ReactElement {
   const {t} = useTranslation();
-  return <FormTextField name="name" label={t('routines.name')} placeholder={t('routines.namePlaceholder')} returnKeyType="done" />;
+  return (
+    <FormTextField
+      name="name"
+      label={t('routines.name')}
+      placeholder={t('routines.namePlaceholder')}
+      returnKeyType="done"
+    />
+  );
 }
 
 interface RenameRoutineSheetProps {
@@ -17,7 +24,11 @@ interface RenameRoutineSheetProps {
   onFinished(): void;
 }
 
-export function RenameRoutineSheet({name, onRename, onFinished}: RenameRoutineSheetProps): ReactElement {
+export function RenameRoutineSheet({
+  name,
+  onRename,
+  onFinished,
+}: RenameRoutineSheetProps): ReactElement {
   const {t} = useTranslation();
   return (
     <FormSheet

@@ -1,9 +1,16 @@
 import type {TFunction} from 'i18next';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {discardMedia, ImportCancelledError, retainMedia} from '../../core/media';
+import {
+  discardMedia,
+  ImportCancelledError,
+  retainMedia,
+} from '../../core/media';
 import {describeMediaError} from '../../core/media/describeMediaError';
-import {pickAndImportMusic, VideoAsMusicError} from '../../core/routine/importMusic';
+import {
+  pickAndImportMusic,
+  VideoAsMusicError,
+} from '../../core/routine/importMusic';
 import {UnusableMediaError} from '../../domain/media/mediaProblem';
 import type {RoutineMusic} from '../../domain/routine/createRoutine';
 import {useAppDispatch} from '../../hooks/useStore';
@@ -28,15 +35,21 @@ function describeMusicError(error: unknown, t: TFunction): string {
     return t('routines.music.problem.notAudio');
   }
   if (error instanceof UnusableMediaError && error.formatName) {
-    return t('routines.music.problem.unsupportedFormat', {formatName: error.formatName});
+    return t('routines.music.problem.unsupportedFormat', {
+      formatName: error.formatName,
+    });
   }
   return describeMediaError(error, t);
 }
 
-export function useMusicImport(onError: (message: string) => void): MusicImport {
+export function useMusicImport(
+  onError: (message: string) => void,
+): MusicImport {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const [status, setStatus] = useState<Pick<MusicImport, 'isBusy' | 'progress'>>({isBusy: false});
+  const [status, setStatus] = useState<
+    Pick<MusicImport, 'isBusy' | 'progress'>
+  >({isBusy: false});
   const controllerRef = useRef<AbortController | null>(null);
   const [releaseFunctions] = useState<(() => void)[]>([]);
 
@@ -57,7 +70,10 @@ export function useMusicImport(onError: (message: string) => void): MusicImport 
     setStatus({isBusy: true});
     try {
       const music = await dispatch(
-        pickAndImportMusic({signal, onProgress: progress => setStatus({isBusy: true, progress})}),
+        pickAndImportMusic({
+          signal,
+          onProgress: progress => setStatus({isBusy: true, progress}),
+        }),
       );
       const paths = music ? [music.musicPath] : [];
       if (signal.aborted) {
@@ -77,5 +93,9 @@ export function useMusicImport(onError: (message: string) => void): MusicImport 
     }
   }
 
-  return {...status, importMusic, cancelImport: () => controllerRef.current?.abort()};
+  return {
+    ...status,
+    importMusic,
+    cancelImport: () => controllerRef.current?.abort(),
+  };
 }

@@ -28,6 +28,8 @@ export interface Viewport {
   isScrubbing: SharedValue<boolean>;
   /** False during a scrub, and for the touch that ended it. */
   isSettled(): boolean;
+  /** Stops a fling, and returns the playhead to the clock. */
+  cancelScrub(): void;
   /** These three are worklets. */
   setZoom(pixelsPerSecond: number): void;
   beginScrub(): void;
@@ -105,12 +107,16 @@ export function useViewport({
     [seekTo],
   );
 
+  const cancelScrub = useCallback(() => {
+    cancelAnimation(scrubMs);
+    isScrubbing.set(false);
+  }, [isScrubbing, scrubMs]);
+
   useEffect(() => {
     if (isPlaying) {
-      cancelAnimation(scrubMs);
-      isScrubbing.set(false);
+      cancelScrub();
     }
-  }, [isPlaying, isScrubbing, scrubMs]);
+  }, [cancelScrub, isPlaying]);
 
   return useMemo(
     () => ({
@@ -119,6 +125,7 @@ export function useViewport({
       scrubMs,
       isScrubbing,
       isSettled,
+      cancelScrub,
       setZoom,
       beginScrub,
       endScrub,
@@ -129,6 +136,7 @@ export function useViewport({
       scrubMs,
       isScrubbing,
       isSettled,
+      cancelScrub,
       setZoom,
       beginScrub,
       endScrub,
