@@ -13,6 +13,8 @@ const INVISIBLE_PATTERN =
   /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Typographic and CJK punctuation, which linkify reads as part of a URL. */
 const DELIMITER_PATTERN = /[«»—‘’“”„…、。【】！，：；？]/g;
+/** Emoji and bold markers that messengers leave attached to a URL. */
+const DECORATION_PATTERN = /(?:[*\u2600-\u27bf\u{1f000}-\u{1faff}]|\ufe0f)+$/u;
 
 function removeTrackingParameters(url: URL): void {
   // URLSearchParams would re-encode the parameters that remain.
@@ -61,7 +63,7 @@ export function readLinks(pastedText: string): VideoLink[] {
   const links = findLinks(text, 'url', {defaultProtocol: 'https'})
     // Without a scheme or a path, "Recap.mov" is a file name and not a host.
     .filter(match => match.value.includes('/'))
-    .map(match => parseLinkUrl(match.href));
+    .map(match => parseLinkUrl(match.href.replace(DECORATION_PATTERN, '')));
   return sortBy(
     uniqBy(compact(links), link => link.url),
     link => (link.provider || link.kind === 'media' ? 0 : 1),

@@ -30,6 +30,7 @@ export const MoveCard = memo(function MoveCardContent({
 
   return (
     <Touchable
+      testID="move-card"
       aria-label={move.name}
       accessibilityHint={formatMoveDetails(move, t)}
       onPress={() => navigation.navigate('Move', {moveId: move.id})}
