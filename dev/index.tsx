@@ -4,6 +4,7 @@ import {App} from '../App';
 import {simulateAppLifecycle} from './appLifecycle';
 import {exposeAutomation} from './automation';
 import {prepareInstall} from './firstLaunch';
+import {revealLinkErrorCauses} from './linkErrorCauses';
 import {loadFonts} from './loadFonts';
 import {PreviewPage} from './panel/PreviewPage';
 
@@ -18,6 +19,7 @@ async function startPreview(): Promise<void> {
   }
   const services = await prepareInstall();
   simulateAppLifecycle();
+  revealLinkErrorCauses();
   exposeAutomation(services);
   registerRootComponent(() => <App services={services} />);
 }

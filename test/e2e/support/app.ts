@@ -42,6 +42,13 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', {name, exact: true});
 }
 
+/** A card or row, whose accessible name also holds its details. */
+export function getButtonByTitle(page: Page, title: string): Locator {
+  return page
+    .getByRole('button')
+    .filter({has: page.getByText(title, {exact: true})});
+}
+
 /** Ignores the screens that remain mounted under the current one. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({visible: true});
