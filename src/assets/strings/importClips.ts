@@ -1,4 +1,34 @@
 export const importClips = {
+  title: 'Import clip',
+  batchTitle: 'Import clips',
+  choose: {
+    title: 'Choose your clips',
+    singleTitle: 'Choose a clip',
+    message: 'MP4, MOV or M4V, up to 2 hours and 4 GB.',
+    photos: 'Choose from Photos',
+    files: 'Choose from Files',
+  },
+  picking: {
+    title: 'Getting your clips',
+    message: 'A long clip, or one in the cloud, can take a minute.',
+  },
+  pickerFailed:
+    "That clip couldn't be opened. Try again, or save it to Files and choose it there.",
+  unnamedClip: 'Clip {{number}}',
+  progress: 'Importing {{number}} of {{total}}',
+  summary: '{{importedCount}} of {{total}} imported',
+  status: {
+    waiting: 'Waiting',
+    copying: 'Importing',
+    imported: 'Ready · {{duration}}',
+    cancelled: 'Cancelled',
+    overLimit: 'Not imported: the free plan holds {{limit}} moves.',
+  },
+  batchTags: 'Tags for all of them',
+  save_one: 'Save 1 move',
+  save_other: 'Save {{count}} moves',
+  saved_one: 'Saved 1 move',
+  saved_other: 'Saved {{count}} moves',
   problem: {
     empty: 'This file is empty.',
     incomplete: 'This file is empty or incomplete. Download or send it again.',

@@ -1,1 +1,72 @@
-export const moveEditor = {suggestedName: 'Move from {{date}}'} as const;
+export const moveEditor = {
+  newTitle: 'New move',
+  editTitle: 'Edit move',
+  suggestedName: 'Move from {{date}}',
+  missing: {
+    title: 'This move is gone',
+    message: 'It was deleted, or its draft was discarded.',
+  },
+  name: {
+    label: 'Name',
+    required: 'Give this move a name',
+    tooLong: 'A name can have up to {{maxLength}} characters',
+  },
+  tags: {
+    label: 'Tags',
+    placeholder: 'Style, teacher, class…',
+    addTyped: 'Add tag',
+    tooLong: 'A tag can have up to {{maxLength}} characters',
+  },
+  bpm: {label: 'BPM', placeholder: '20–300', counts: 'Counts'},
+  notes: {label: 'Notes', placeholder: 'What makes it work?'},
+  filmstrip: 'Position in the video',
+  trim: {
+    handle: {in: 'Trim start', out: 'Trim end'},
+    mark: {in: 'Start here', out: 'End here'},
+    length: '{{seconds}} s',
+  },
+  cover: {
+    title: 'Cover',
+    source: {
+      automatic: 'Automatic',
+      frame: 'A frame you chose',
+      photo: 'A photo you chose',
+    },
+    chooseFrame: 'Choose a frame',
+    choosePhoto: 'Choose a photo',
+    reset: 'Use the automatic cover',
+    failed: "That picture couldn't be used. Try another one.",
+  },
+  framePicker: {
+    title: 'Choose a frame',
+    earlier: 'Earlier frame',
+    later: 'Later frame',
+    confirm: 'Use this frame',
+  },
+  source: {
+    recorded: 'Filmed · {{duration}}',
+    imported: 'Imported · {{duration}}',
+    replace: 'Replace video',
+    replaceTitle: 'Replace this video?',
+    replaceMessage:
+      'Its trim and counts start over. The old video is deleted unless another move uses it.',
+    confirmReplace: 'Replace',
+    changeLink: 'Change link',
+    attach: 'Attach a clip',
+    attachHint: 'Keeps its notes and its places in sets and routines',
+    film: 'Film',
+    import: 'Import clip',
+    paste: 'Paste link',
+  },
+  cutAnother: 'Cut another move from this video',
+  cutAnotherHint: 'Saves this one first, and takes no extra space',
+  saved: 'Saved “{{name}}”',
+  draftKept: 'Your draft is kept. Free some space, then save again.',
+  deleteMove: 'Delete move',
+  discardChanges: 'Discard changes',
+  discardDraft: {
+    action: 'Discard draft',
+    title: 'Discard this draft?',
+    message: "It hasn't been saved, so you can't get it back.",
+  },
+} as const;

@@ -14,7 +14,7 @@ interface Box {
 
 /** What mediabunny does not report: it skips missing samples and most edits. */
 export interface Mp4Layout {
-  /** The media data ends before its declared size. */
+  /** The media data is missing, or ends before its declared size. */
   isTruncated: boolean;
   /** HEIC and AVIF photos use the same container. */
   isStillImage: boolean;
@@ -93,10 +93,10 @@ export async function readMp4Layout(source: ByteSource): Promise<Mp4Layout> {
   const movie = boxes.find(
     box => box.type === 'moov' && box.endByte <= sizeBytes,
   );
+  const dataBoxes = boxes.filter(box => box.type === 'mdat');
   return {
-    isTruncated: boxes.some(
-      box => box.type === 'mdat' && box.endByte > sizeBytes,
-    ),
+    isTruncated:
+      dataBoxes.length === 0 || dataBoxes.some(box => box.endByte > sizeBytes),
     isStillImage: !movie && boxes.some(box => box.type === 'meta'),
     editedDurationMs: movie && (await readMovieDurationMs(source, movie)),
   };

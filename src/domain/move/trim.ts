@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import {snapToCount} from '../count/snapToCount';
 import type {Move} from './types';
 
 export const MIN_TRIM_LENGTH_MS = 500;
@@ -24,6 +25,24 @@ export function moveTrimEdge(
   }
   const endMs = Math.max(Math.round(positionMs), inMs + MIN_TRIM_LENGTH_MS);
   return {inMs, outMs: endMs < durationMs ? endMs : undefined};
+}
+
+/**
+ * Puts one edge on the count nearest `positionMs`, so that the loop keeps time.
+ * If that passes the other edge, the other edge returns to its end of the file.
+ */
+export function markTrimEdge(
+  video: TrimmedVideo & Pick<Move, 'sections'>,
+  edge: TrimEdge,
+  positionMs: number,
+): Trim {
+  const countMs = snapToCount(video.sections, positionMs);
+  const isPastOtherEdge =
+    edge === 'in'
+      ? countMs > getTrimEndMs(video) - MIN_TRIM_LENGTH_MS
+      : countMs < video.inMs;
+  const untrimmedVideo = {inMs: 0, durationMs: video.durationMs};
+  return moveTrimEdge(isPastOtherEdge ? untrimmedVideo : video, edge, countMs);
 }
 
 /** The part after the trim or, failing that, the part before it or the whole file. */

@@ -9,7 +9,7 @@ import {
 } from '../media';
 import {FREE_SPACE_MARGIN_BYTES} from '../persistence/storageFull';
 import type {AppThunk} from '../store';
-import {createMoveDraft} from './drafts';
+import {createMoveDraft, discardMoveDraft, replaceDraftSource} from './drafts';
 import {readVideoSource, VIDEO_EXTENSION} from './videoSource';
 
 /** About five seconds at 1080p. */
@@ -76,6 +76,17 @@ export function startTake(
     } catch (error) {
       releaseMedia();
       throw error;
+    }
+  };
+}
+
+/** Moves a take from its own draft to the draft `targetDraftId`. */
+export function attachTake({draftId}: Take, targetDraftId: string): AppThunk {
+  return (dispatch, getState) => {
+    const takeDraft = getState().moveDrafts[draftId];
+    if (takeDraft) {
+      dispatch(replaceDraftSource(targetDraftId, takeDraft));
+      dispatch(discardMoveDraft(draftId));
     }
   };
 }

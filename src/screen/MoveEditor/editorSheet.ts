@@ -1,0 +1,6 @@
+export type EditorSheet = 'cover' | 'frame' | 'source' | null;
+
+export interface EditorSheetProps {
+  openSheet: EditorSheet;
+  onSheetChange(sheet: EditorSheet): void;
+}

@@ -1,0 +1,1 @@
+export {DraftSaveError} from './DraftSaveError';

@@ -1,0 +1,2 @@
+export {Filmstrip} from './Filmstrip';
+export {FramePicker} from './FramePicker';

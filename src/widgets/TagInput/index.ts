@@ -1,0 +1,1 @@
+export {TagInput} from './TagInput';
