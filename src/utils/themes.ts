@@ -37,6 +37,7 @@ export const FIXED_COLORS = {
   headerEdge: '#FFFFFFB8',
   video: '#000000',
   onVideo: '#FFFFFF',
+  record: '#D91E2A',
   scrim: '#08060CB3',
   clear: '#08060C00',
 } as const;
