@@ -1,3 +1,5 @@
+import {buildSync} from 'esbuild';
+import {createHash} from 'node:crypto';
 import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
@@ -20,6 +22,39 @@ function buildFontFaceCss(): string {
   }).join('');
 }
 
+function bundleEntry(entryPath: string): string {
+  return buildSync({
+    entryPoints: [path.join(ROOT_DIRECTORY, entryPath)],
+    bundle: true,
+    minify: true,
+    write: false,
+    target: ['safari15', 'chrome90'],
+  }).outputFiles[0].text;
+}
+
+/** The page in two parts, between which the fonts go. */
+function buildPageParts(): string[] {
+  const script = bundleEntry('editor/index.ts');
+  const scriptHash = createHash('sha256').update(script).digest('base64');
+  const policy = [
+    "default-src 'none'",
+    `script-src 'sha256-${scriptHash}'`,
+    "style-src 'unsafe-inline'",
+    'font-src data:',
+    'img-src data: blob:',
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+  return [
+    `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${policy}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<style>`,
+    `${bundleEntry('editor/page.css')}</style></head>
+<body><div id="page"></div><script>${script}</script></body></html>`,
+  ];
+}
+
 function writeModule(name: string, source: string): void {
   writeFileSync(
     path.join(OUTPUT_DIRECTORY, `${name}.generated.ts`),
@@ -30,4 +65,9 @@ function writeModule(name: string, source: string): void {
 writeModule(
   'fontFaces',
   `export const FONT_FACE_CSS: string = ${JSON.stringify(buildFontFaceCss())};`,
+);
+writeModule(
+  'editorPage',
+  `import {FONT_FACE_CSS} from './fontFaces.generated';
+export const EDITOR_PAGE_HTML: string = ${JSON.stringify(buildPageParts())}.join(FONT_FACE_CSS);`,
 );

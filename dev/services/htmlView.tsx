@@ -16,6 +16,15 @@ const VISIBLE_STYLE: CSSProperties = {
 };
 const HIDDEN_STYLE: CSSProperties = {...VISIBLE_STYLE, visibility: 'hidden'};
 
+const MODAL_POLL_INTERVAL_MS = 50;
+
+/** react-native-web's modal holds on to focus while it fades out. */
+async function waitForModalsToClose(): Promise<void> {
+  while (document.querySelector('[aria-modal]')) {
+    await new Promise(resolve => setTimeout(resolve, MODAL_POLL_INTERVAL_MS));
+  }
+}
+
 function HtmlView({
   ref,
   html,
@@ -25,16 +34,22 @@ function HtmlView({
 }: HtmlViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      // A sandboxed frame has an opaque origin, which only "*" matches.
-      postMessage: data =>
-        frameRef.current?.contentWindow?.postMessage(data, '*'),
-      requestFocus: () => frameRef.current?.focus(),
-    }),
-    [],
-  );
+  useImperativeHandle(ref, () => {
+    let pendingFocus = Promise.resolve();
+    return {
+      postMessage(data) {
+        // A sandboxed frame has an opaque origin, which only "*" matches.
+        pendingFocus.then(() =>
+          frameRef.current?.contentWindow?.postMessage(data, '*'),
+        );
+      },
+      requestFocus() {
+        pendingFocus = waitForModalsToClose().then(() =>
+          frameRef.current?.focus(),
+        );
+      },
+    };
+  }, []);
 
   useLayoutEffect(() => {
     function handleMessage({source, data}: MessageEvent): void {

@@ -16,7 +16,7 @@ export const workbook = {
   notes: {
     placeholder: 'Story, spacing, corrections…',
     outlineAction: 'Start from an outline',
-    outlineHint: 'A heading for each section, linked to the music.',
+    outlineHint: 'A heading for each section',
     outlineIdea: 'The idea',
     outlineChecklist: 'To clean',
     tooLarge:
@@ -31,6 +31,7 @@ export const workbook = {
   },
   toolbar: {
     label: 'Formatting',
+    more: 'More tools',
     count: 'Insert a count',
     move: 'Insert a move',
     picture: 'Insert a picture',
@@ -53,6 +54,7 @@ export const workbook = {
   countPicker: {
     count: 'Count',
     insert: 'Insert {{label}}',
+    rest: 'A rest has no counts',
   },
   picture: {
     photo: 'Photo',

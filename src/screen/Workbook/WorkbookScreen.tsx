@@ -14,13 +14,17 @@ import {usePlan} from '../../hooks/usePlan';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../utils/routes';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
-import {getRoutineSource, MediaPlayer, usePlayback} from '../../widgets/Player';
 import {CountSheet} from './CountSheet';
+import {DockedPlayer} from './Dock/DockedPlayer';
 import {HeaderPlayer} from './Dock/HeaderPlayer';
-import {RoutineDock} from './Dock/RoutineDock';
+import {useDock} from './Dock/useDock';
+import {NotesPane} from './Notes/NotesPane';
+import {useNotesEditor} from './Notes/useNotesEditor';
 import {useIsKeyboardOpen} from './useIsKeyboardOpen';
+import {VersionsSheet} from './Versions/VersionsSheet';
 
 const SEGMENTS = ['notes', 'countSheet'] as const;
+type Segment = (typeof SEGMENTS)[number];
 
 function Workbook({routine}: {routine: Routine}): ReactElement {
   const {t} = useTranslation();
@@ -28,8 +32,23 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
   const insets = useSafeAreaInsets();
   const {requirePro} = usePlan();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('notes');
-  const playback = usePlayback({source: getRoutineSource(routine)});
+  const [segment, setSegment] = useState<Segment>('notes');
+  const [areVersionsOpen, setAreVersionsOpen] = useState(false);
+  const editor = useNotesEditor(routine.id);
+  const dock = useDock(routine, dismissKeyboard);
+  const {playback} = dock;
+
+  function dismissKeyboard(): void {
+    // `Keyboard.dismiss` reaches only React Native's own text fields.
+    Keyboard.dismiss();
+    editor.blur();
+  }
+
+  function selectSegment(value: Segment): void {
+    dismissKeyboard();
+    dock.closeMove();
+    setSegment(value);
+  }
 
   function openHandout(): void {
     if (requirePro('export')) {
@@ -43,15 +62,22 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
       <IconButton
         icon="keyboard-close"
         label={t('workbook.hideKeyboard')}
-        onPress={Keyboard.dismiss}
+        onPress={dismissKeyboard}
       />
     </>
   ) : (
-    <IconButton
-      icon="printer-outline"
-      label={t('workbook.classPdf')}
-      onPress={openHandout}
-    />
+    <>
+      <IconButton
+        icon="history"
+        label={t('workbook.versions.title')}
+        onPress={() => setAreVersionsOpen(true)}
+      />
+      <IconButton
+        icon="printer-outline"
+        label={t('workbook.classPdf')}
+        onPress={openHandout}
+      />
+    </>
   );
 
   return (
@@ -76,21 +102,40 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
                 label: t(`workbook.segments.${value}`),
               }))}
               value={segment}
-              onChange={value => setSegment(value)}
+              onChange={selectSegment}
             />
           </View>
         )}
         <View style={styles.fill}>
+          <NotesPane
+            routine={routine}
+            clock={playback.clock}
+            editor={editor}
+            isHidden={segment !== 'notes'}
+            isKeyboardOpen={isKeyboardOpen}
+            onChipPress={dock.playChip}
+          />
           {segment === 'countSheet' && (
             <CountSheet routine={routine} playback={playback} />
           )}
         </View>
         <View style={styles.column}>
-          <MediaPlayer playback={playback} />
-          {!isKeyboardOpen && (
-            <RoutineDock routine={routine} playback={playback} />
-          )}
+          <DockedPlayer
+            routine={routine}
+            dock={dock}
+            isHidden={isKeyboardOpen}
+          />
         </View>
+        <VersionsSheet
+          routine={routine}
+          isOpen={areVersionsOpen}
+          getCurrentHtml={editor.getHtml}
+          onClose={() => setAreVersionsOpen(false)}
+          onRestore={html => {
+            setSegment('notes');
+            editor.replaceContent(html);
+          }}
+        />
       </ScreenFrame>
     </KeyboardAvoidingView>
   );

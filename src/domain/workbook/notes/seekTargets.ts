@@ -8,6 +8,7 @@ const RESTART_THRESHOLD = 0.25;
 
 export interface SeekTarget {
   atMs: number;
+  /** A track that has a clip at `atMs`. */
   track?: number;
 }
 
@@ -18,7 +19,14 @@ export function findChipTarget(
 ): SeekTarget | null {
   if (type === 'count') {
     const note = countNotes.find(candidate => candidate.id === id);
-    return note ? {atMs: note.atMs} : null;
+    if (!note) {
+      return null;
+    }
+    const {atMs} = note;
+    const activeClips = clips.filter(
+      clip => clip.startMs <= atMs && atMs < clip.endMs,
+    );
+    return {atMs, track: minBy(activeClips, 'track')?.track};
   }
   const firstClip = minBy(
     clips.filter(clip => clip.moveId === id),

@@ -12,16 +12,18 @@ interface DockFrameProps {
   stage: ReactNode;
   status: ReactNode;
   controls: ReactNode;
+  isInitiallyEnlarged?: boolean;
 }
 
 export function DockFrame({
   stage,
   status,
   controls,
+  isInitiallyEnlarged = false,
 }: DockFrameProps): ReactElement {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const [isEnlarged, setIsEnlarged] = useState(isInitiallyEnlarged);
   const enlargedStage = {height: height * ENLARGED_HEIGHT_RATIO};
 
   return (
@@ -36,8 +38,8 @@ export function DockFrame({
             {stage}
           </View>
         ) : null}
-        <View style={!isEnlarged && styles.fill}>
-          {status}
+        <View style={[styles.panel, !isEnlarged && styles.fill]}>
+          <View style={styles.status}>{status}</View>
           <View style={styles.controls}>
             {controls}
             {stage ? (
@@ -75,6 +77,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     backgroundColor: FIXED_COLORS.video,
   },
-  smallStage: {width: '30%'},
-  controls: {flexDirection: 'row', justifyContent: 'space-evenly'},
+  smallStage: {width: '30%', minHeight: 88},
+  // The controls wrap under the status where one line cannot hold both.
+  panel: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  status: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  controls: {flexGrow: 1, flexDirection: 'row', justifyContent: 'space-evenly'},
 });

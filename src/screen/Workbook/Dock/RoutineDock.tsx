@@ -9,22 +9,34 @@ import {
 } from '../../../domain/workbook/notes/seekTargets';
 import {CountDisplay} from '../../../widgets/CountDisplay';
 import {PlayButton, type Playback} from '../../../widgets/Player';
+import {RoutineStage} from '../../../widgets/RoutineStage';
 import {DockFrame} from './DockFrame';
 
 interface RoutineDockProps {
   routine: Routine;
   playback: Playback;
+  track: number;
 }
 
 export function RoutineDock({
   routine,
   playback,
+  track,
 }: RoutineDockProps): ReactElement {
   const {t} = useTranslation();
   const {clock, loop, seekTo, setLoop} = playback;
   return (
     <DockFrame
-      stage={null}
+      stage={
+        routine.clips.length > 0 && (
+          <RoutineStage
+            routine={routine}
+            playback={playback}
+            track={track}
+            style={styles.fill}
+          />
+        )
+      }
       status={
         <View style={styles.status}>
           <CountDisplay
