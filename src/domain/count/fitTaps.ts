@@ -6,8 +6,8 @@ import {fitTapLine, type IndexedTap, type TapLine} from './tapLine';
 export type TapRuns = readonly (readonly number[])[];
 
 /** Just over one beat at the slowest tempo. */
-const MAX_TAP_GAP_MS = 3300;
-/** A generous standard deviation of a person's taps. */
+export const MAX_TAP_GAP_MS = 3300;
+/** A generous standard deviation of taps, which a short run underestimates. */
 const TAP_JITTER_MS = 30;
 /** Runs whose tempos differ by more are separate attempts. */
 const MAX_TEMPO_DIFFERENCE = 0.08;
@@ -35,7 +35,7 @@ interface BeatEstimate {
 export function estimateBeat(line: TapLine, timeMs: number): BeatEstimate {
   const distance = (timeMs - line.center.timeMs) / line.beatMs;
   const errorMs =
-    TAP_JITTER_MS *
+    line.jitterMs *
     Math.sqrt(2 / line.tapCount + (distance / line.beatSpread) ** 2);
   return {
     beat: line.center.beatIndex + distance,
@@ -59,6 +59,7 @@ function poolTempo(line: TapLine, other: TapLine): TapLine {
   return {
     ...line,
     beatSpread,
+    jitterMs: TAP_JITTER_MS,
     beatMs: line.beatMs + otherWeight * (other.beatMs - line.beatMs),
     tapCount: Math.min(line.tapCount, other.tapCount),
   };
