@@ -69,7 +69,8 @@ export const countEditor = {
     edit: 'Edit section',
     editNamed: 'Edit {{name}}',
     deleteNamed: 'Delete {{name}}',
-    empty: 'Tap along or type the BPM first. Then add a section wherever the tempo changes.',
+    empty:
+      'Tap along or type the BPM first. Then add a section wherever the tempo changes.',
     name: 'Name',
     namePlaceholder: 'Chorus',
     start: 'Starts at',

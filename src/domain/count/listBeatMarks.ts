@@ -22,7 +22,10 @@ export function listBeatMarks(
     const previous: CountSection | undefined = sections[index - 1];
     const firstMarkMs =
       previous?.kind === 'rest'
-        ? Math.max(previous.startMs, getStepTimeMs(section, -section.beatsPerCount))
+        ? Math.max(
+            previous.startMs,
+            getStepTimeMs(section, -section.beatsPerCount),
+          )
         : section.startMs;
     const startMs = Math.max(timeRange.startMs, firstMarkMs);
     const endMs = getSectionEndMs(sections, index, timeRange.endMs);

@@ -57,7 +57,10 @@ export interface CountEditing {
 function getEditedFields(record: CountedRecord): EditedFields {
   const counts = pick(record, 'sections', 'countSource');
   return isRoutine(record)
-    ? {...counts, ...pick(record, 'musicDurationMs', 'clips', 'cues', 'countNotes')}
+    ? {
+        ...counts,
+        ...pick(record, 'musicDurationMs', 'clips', 'cues', 'countNotes'),
+      }
     : counts;
 }
 
@@ -172,7 +175,8 @@ export function useCountEditing(
     canRedo: history.future.length > 0,
     submitEdit,
     beginTransaction,
-    isTransactionOpen: transaction => transaction === openTransactionRef.current,
+    isTransactionOpen: transaction =>
+      transaction === openTransactionRef.current,
     replaceCounts(counts) {
       closeTransaction();
       history.applyEdit({...getEditedFields(record), ...counts});

@@ -54,26 +54,28 @@ function BeatTileView({
       {listSectionBands(sections, range, width, palette).map(band => (
         <View key={band.left} style={[styles.band, band]} />
       ))}
-      {listBeatMarks(sections, range).map(({timeMs, count, isLeadIn}, index) => {
-        const isAccented = count === 1 && !isLeadIn;
-        return (
-          <View
-            key={index}
-            style={[
-              styles.mark,
-              isAccented && styles.accentedMark,
-              isLeadIn && styles.leadInMark,
-              {left: (timeMs - startMs) * POINTS_PER_MS},
-            ]}>
-            <AppText
-              variant={isAccented ? 'label' : 'caption'}
-              tone={isAccented ? 'accent' : 'textMuted'}
-              maxFontSizeMultiplier={1}>
-              {count}
-            </AppText>
-          </View>
-        );
-      })}
+      {listBeatMarks(sections, range).map(
+        ({timeMs, count, isLeadIn}, index) => {
+          const isAccented = count === 1 && !isLeadIn;
+          return (
+            <View
+              key={index}
+              style={[
+                styles.mark,
+                isAccented && styles.accentedMark,
+                isLeadIn && styles.leadInMark,
+                {left: (timeMs - startMs) * POINTS_PER_MS},
+              ]}>
+              <AppText
+                variant={isAccented ? 'label' : 'caption'}
+                tone={isAccented ? 'accent' : 'textMuted'}
+                maxFontSizeMultiplier={1}>
+                {count}
+              </AppText>
+            </View>
+          );
+        },
+      )}
     </Animated.View>
   );
 }

@@ -26,7 +26,10 @@ const ADJUSTMENTS: Adjustment[] = [
   {id: 'halve', createEdit: (grid, index) => scaleTempo(grid, index, 0.5)},
   {id: 'double', createEdit: (grid, index) => scaleTempo(grid, index, 2)},
   {id: 'offBeat', createEdit: shiftToOffBeat},
-  {id: 'earlier', createEdit: (grid, index) => shiftBeats(grid, index, -NUDGE_MS)},
+  {
+    id: 'earlier',
+    createEdit: (grid, index) => shiftBeats(grid, index, -NUDGE_MS),
+  },
   {id: 'later', createEdit: (grid, index) => shiftBeats(grid, index, NUDGE_MS)},
 ];
 

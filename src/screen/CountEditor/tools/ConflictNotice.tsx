@@ -24,7 +24,12 @@ export function ConflictNotice({
         label={t('countEditor.conflict.leaveInTime')}
         onPress={leaveInTime}
       />
-      <Button isCompact variant="secondary" label={t('common.cancel')} onPress={cancel} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={cancel}
+      />
     </Banner>
   );
 }

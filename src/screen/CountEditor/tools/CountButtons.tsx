@@ -59,7 +59,12 @@ export function CountButtons({
 }
 
 const useStyles = createStylesHook(palette => ({
-  row: {flexDirection: 'row', flexWrap: 'wrap', marginTop: 2, marginHorizontal: -2},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 2,
+    marginHorizontal: -2,
+  },
   target: {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2},
   disc: {
     flex: 1,

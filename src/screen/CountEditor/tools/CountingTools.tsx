@@ -3,7 +3,11 @@ import xor from 'lodash/xor';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceChips} from '../../../components';
-import {COUNT_PRESETS, findPresetId, PRESET_IDS} from '../../../domain/count/presets';
+import {
+  COUNT_PRESETS,
+  findPresetId,
+  PRESET_IDS,
+} from '../../../domain/count/presets';
 import {updateSection} from '../../../domain/count/sectionEdits';
 import {
   MAX_BEATS_PER_COUNT,
@@ -33,13 +37,19 @@ export function CountingTools({
     <>
       <ChoiceChips
         label={t('countEditor.presetLabel')}
-        options={PRESET_IDS.map(value => ({value, label: t(`countEditor.presets.${value}`)}))}
+        options={PRESET_IDS.map(value => ({
+          value,
+          label: t(`countEditor.presets.${value}`),
+        }))}
         value={findPresetId(section)}
         onChange={presetId => changeSection(COUNT_PRESETS[presetId])}
       />
       <ChoiceChips
         label={t('countEditor.subdivisionLabel')}
-        options={SUBDIVISIONS.map(value => ({value, label: t(`countEditor.subdivisions.${value}`)}))}
+        options={SUBDIVISIONS.map(value => ({
+          value,
+          label: t(`countEditor.subdivisions.${value}`),
+        }))}
         value={section.subdivision}
         onChange={subdivision => changeSection({subdivision})}
       />
@@ -57,7 +67,9 @@ export function CountingTools({
         counts={counts}
         selectedCounts={silentCounts}
         getCountLabel={number => t('countEditor.silentCounts.option', {number})}
-        onPress={count => changeSection({silentCounts: xor(silentCounts, [count])})}
+        onPress={count =>
+          changeSection({silentCounts: xor(silentCounts, [count])})
+        }
       />
       <CountButtons
         role="radio"

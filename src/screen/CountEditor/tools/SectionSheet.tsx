@@ -83,7 +83,12 @@ export function SectionSheet({
   const {t} = useTranslation();
   const section = grid.sections[index];
 
-  function parseValues({name, start, bpm, isRest}: SectionValues): ParsedValues {
+  function parseValues({
+    name,
+    start,
+    bpm,
+    isRest,
+  }: SectionValues): ParsedValues {
     const startMs = parseTime(start);
     if (startMs === null) {
       return {errors: {start: t('countEditor.section.startError')}};

@@ -30,7 +30,9 @@ export function TempoSheet({
   function submitTempo(values: TempoValues): boolean {
     const result = parseBpm(values.bpm);
     if (result.ok) {
-      submitEdit(updateSection(grid, index, {kind: 'counted', bpm: result.bpm}));
+      submitEdit(
+        updateSection(grid, index, {kind: 'counted', bpm: result.bpm}),
+      );
     }
     return result.ok;
   }

@@ -61,10 +61,16 @@ export function ToolPanel({
   const toolsByTab = {
     beat: (
       <>
-        <BeatDetectionStatus {...owner} isTapButtonHidden onAccept={replaceCounts} />
+        <BeatDetectionStatus
+          {...owner}
+          isTapButtonHidden
+          onAccept={replaceCounts}
+        />
         <TempoRow
           owner={owner}
-          bpm={hasCounts && section.kind === 'counted' ? section.bpm : undefined}
+          bpm={
+            hasCounts && section.kind === 'counted' ? section.bpm : undefined
+          }
           hasSound={getSoundPath(record) !== undefined}
           onEditBpm={() => setSheet({type: 'tempo', section})}
         />
@@ -89,9 +95,12 @@ export function ToolPanel({
       {!pendingEdit && (
         <SegmentedControl
           label={t('countEditor.tools')}
-          options={TABS.map(value => ({value, label: t(`countEditor.tabs.${value}`)}))}
+          options={TABS.map(value => ({
+            value,
+            label: t(`countEditor.tabs.${value}`),
+          }))}
           value={tab}
-          onChange={setTab}
+          onChange={value => setTab(value)}
         />
       )}
       <ScrollView
