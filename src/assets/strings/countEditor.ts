@@ -13,12 +13,12 @@ export const countEditor = {
   pad: {
     label: 'Tap along',
     paused: 'Tap to play',
-    pausedHint: 'Then tap every beat, starting on a 1',
+    pausedHint: 'Then tap the beats from a 1',
     readyHint: 'Every beat, starting on a 1',
     collecting: 'Keep tapping',
     tapCount_one: '{{count}} tap',
     tapCount_other: '{{count}} taps',
-    refineHint: 'Tap again later in the song to fine-tune',
+    refineHint: 'From a later 1, to fine-tune',
   },
   setOne: 'This is the 1',
   tempo: {
@@ -28,11 +28,23 @@ export const countEditor = {
     hint: 'From 20 to 300, with up to two decimals',
   },
   adjustments: {
-    halve: {label: 'Half tempo', symbol: '÷2', caption: 'Half'},
-    double: {label: 'Double tempo', symbol: '×2', caption: 'Double'},
-    offBeat: {label: 'Off-beat', symbol: '&', caption: 'Off-beat'},
-    earlier: {label: 'Earlier by 10 ms', symbol: '−10', caption: 'Earlier'},
-    later: {label: 'Later by 10 ms', symbol: '+10', caption: 'Later'},
+    halve: {hint: 'Halves the tempo', symbol: '÷2', caption: 'Half'},
+    double: {hint: 'Doubles the tempo', symbol: '×2', caption: 'Double'},
+    offBeat: {
+      hint: 'Moves the counts by half a beat',
+      symbol: '&',
+      caption: 'Off-beat',
+    },
+    earlier: {
+      hint: 'Moves the counts 10 milliseconds earlier',
+      symbol: '−10',
+      caption: 'Earlier',
+    },
+    later: {
+      hint: 'Moves the counts 10 milliseconds later',
+      symbol: '+10',
+      caption: 'Later',
+    },
   },
   renumber: {
     label: 'The real 1 is on count',

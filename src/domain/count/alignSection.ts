@@ -44,7 +44,9 @@ function chooseStartBeat(
     return nearestBeat;
   }
   // After a rest, counting starts on a 1 and the lead-in covers the pickup.
-  const nearestOne = Math.round(currentBeat / beatsPerCount) * beatsPerCount;
+  // Of two equally near, the earlier leaves less music uncounted.
+  const nearestOne =
+    Math.ceil(Math.round(currentBeat) / beatsPerCount - 0.5) * beatsPerCount;
   if (firstCount > 1) {
     const isOneAdjacent = Math.abs(nearestOne - nearestBeat) <= 1;
     return isOneAdjacent && nearestOne === minBeat ? nearestOne : nearestBeat;

@@ -7,8 +7,8 @@ export type TapRuns = readonly (readonly number[])[];
 
 /** Just over one beat at the slowest tempo. */
 export const MAX_TAP_GAP_MS = 3300;
-/** A generous standard deviation of taps, which a short run underestimates. */
-const TAP_JITTER_MS = 30;
+/** Added to the measured jitter, which a short run may underestimate. */
+const JITTER_ALLOWANCE_MS = 8;
 /** Runs whose tempos differ by more are separate attempts. */
 const MAX_TEMPO_DIFFERENCE = 0.08;
 
@@ -52,17 +52,21 @@ export function findMultiple(
   return Math.abs(multiple - beat) <= margin ? multiple : undefined;
 }
 
-/** `line` with the tempo that both lines give together. */
+/** `line` with the tempo and the uncertainty that both lines give together. */
 function poolTempo(line: TapLine, other: TapLine): TapLine {
   const beatSpread = Math.hypot(line.beatSpread, other.beatSpread);
   const otherWeight = (other.beatSpread / beatSpread) ** 2;
   return {
     ...line,
     beatSpread,
-    jitterMs: TAP_JITTER_MS,
+    jitterMs: (line.jitterMs + other.jitterMs) / 2 + JITTER_ALLOWANCE_MS,
     beatMs: line.beatMs + otherWeight * (other.beatMs - line.beatMs),
     tapCount: Math.min(line.tapCount, other.tapCount),
   };
+}
+
+function shiftIndexes(taps: IndexedTap[], offset: number): IndexedTap[] {
+  return taps.map(tap => ({...tap, beatIndex: tap.beatIndex + offset}));
 }
 
 /** Puts `run` on the beats of `taps`. A run that contradicts them replaces them. */
@@ -84,12 +88,13 @@ function joinRun(
   // Across a long gap several beats fit, and a run most likely starts on a 1.
   const offset =
     findMultiple(runStart, cycleLength) ?? findMultiple(runStart, 1);
-  return offset === undefined
-    ? run
-    : [
-        ...taps,
-        ...run.map(tap => ({...tap, beatIndex: tap.beatIndex + offset})),
-      ];
+  if (offset === undefined) {
+    return run;
+  }
+  // A near run that certainly starts on another count is a retry, and moves the 1.
+  return margin < 0.5 && offset % cycleLength !== 0
+    ? [...shiftIndexes(taps, -offset), ...run]
+    : [...taps, ...shiftIndexes(run, offset)];
 }
 
 /** Fits one tempo and phase to all runs. Beat index 0 is a count 1. */

@@ -130,21 +130,24 @@ export function addSection(
       };
 }
 
-/** The beats move with `startMs`, and stretch from it with `bpm`. */
+/**
+ * The beats move with `startMs`, and stretch from it with `bpm`. A section that
+ * moves by half a beat or more starts on count 1.
+ */
 export function updateSection(
   grid: CountGrid,
   index: number,
   changes: Partial<CountSection>,
 ): SectionEdit {
   const original = grid.sections[index];
-  const section = {...original, ...changes};
+  const startMs = changes.startMs ?? original.startMs;
+  const isMoved = Math.abs(getBeatPosition(original, startMs)) >= 0.5;
+  const section = {...original, ...(isMoved && {firstCount: 1}), ...changes};
   const edit = replaceSection(grid, index, section);
   if (!edit.ok || original.kind === 'rest' || section.kind === 'rest') {
     return edit;
   }
-  const isCorrection =
-    isBpmCorrection(original.bpm, section.bpm) &&
-    Math.abs(getBeatPosition(original, section.startMs)) < 0.5;
+  const isCorrection = !isMoved && isBpmCorrection(original.bpm, section.bpm);
   return {
     ...edit,
     beatChange: {sectionIndex: index, section, firstBeatIndex: 0, isCorrection},

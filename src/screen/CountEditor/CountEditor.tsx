@@ -18,6 +18,7 @@ import {
   getMoveRange,
   getMoveSource,
   getRoutineSource,
+  Scrubber,
   usePlayback,
   type PlaybackSource,
   type TimeRange,
@@ -25,7 +26,6 @@ import {
 import {useWaveformPeaks} from '../../widgets/Waveform';
 import {BeatStrip} from './monitor/BeatStrip';
 import {Monitor} from './monitor/Monitor';
-import {Overview} from './monitor/Overview';
 import {TransportButtons} from './monitor/TransportButtons';
 import {TapPad} from './TapPad';
 import {ToolPanel} from './tools/ToolPanel';
@@ -111,7 +111,7 @@ export function CountEditor({
             />
           </Monitor>
           <BeatStrip {...waveformProps} height={isTall ? 104 : 68} />
-          <Overview {...waveformProps} />
+          <Scrubber playback={playback} />
         </View>
         <View style={[styles.toolPane, isLandscape && styles.half]}>
           <ToolPanel

@@ -4,7 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
 interface InstantButtonProps {
-  label: string;
+  testID?: string;
   disabled: boolean;
   onTouch(): void;
   style: StyleProp<ViewStyle>;
@@ -13,7 +13,7 @@ interface InstantButtonProps {
 
 /** Fires as each finger lands. `Pressable` ignores a second finger. */
 export function InstantButton({
-  label,
+  testID,
   disabled,
   onTouch,
   style,
@@ -24,7 +24,7 @@ export function InstantButton({
     <View
       accessible
       role="button"
-      aria-label={label}
+      testID={testID}
       aria-disabled={disabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={disabled ? undefined : () => onTouch()}

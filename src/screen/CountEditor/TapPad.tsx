@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components';
+import {AppText, Icon} from '../../components';
 import {findEditedIndex, setCountOne} from '../../domain/count/beatEdits';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {RADIUS, SPACING} from '../../utils/sizes';
@@ -57,19 +57,16 @@ export function TapPad({
   return (
     <View style={[styles.row, {minHeight}]}>
       <InstantButton
-        label={t('countEditor.setOne')}
         disabled={status === 'error'}
         onTouch={() => submitEdit(setCountOne(grid, clock.getPositionMs()))}
         style={styles.oneButton}>
-        <AppText {...TEXT_PROPS} variant="display" tone="accent">
-          {1}
-        </AppText>
+        <Icon name="numeric-1-circle" size={40} tone="accent" />
         <AppText {...TEXT_PROPS} variant="caption" tone="accent">
           {t('countEditor.setOne')}
         </AppText>
       </InstantButton>
       <InstantButton
-        label={t('countEditor.pad.label')}
+        testID="tap-pad"
         disabled={status === 'error'}
         onTouch={handleTap}
         style={styles.pad}>

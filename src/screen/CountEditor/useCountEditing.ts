@@ -1,6 +1,8 @@
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {clearBeatDetection, getDetectionStatus} from '../../core/beat';
 import {
   isRoutine,
   updateCounts,
@@ -103,6 +105,13 @@ export function useCountEditing(
     dispatch(updateCounts(owner, fields));
   }
 
+  /** Its message asks for the counts that have now been set. */
+  function dismissDetectionFailure(): void {
+    if (dispatch(getDetectionStatus(owner))?.phase === 'failed') {
+      dispatch(clearBeatDetection(owner));
+    }
+  }
+
   function closeTransaction(): void {
     openTransactionRef.current = null;
     setPendingEdit(null);
@@ -125,9 +134,10 @@ export function useCountEditing(
     setPendingEdit(null);
     if (transaction.hasUndoStep) {
       writeFields(fields);
-    } else {
+    } else if (!isEqual(fields, getEditedFields(record))) {
       transaction.hasUndoStep = true;
       history.applyEdit(fields);
+      dismissDetectionFailure();
     }
   }
 

@@ -1,6 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {clearBeatDetection, startBeatDetection} from '../../../src/core/beat';
-import {deleteMoveDraft, saveMoveDraft} from '../../../src/core/slices/moveDrafts.slice';
+import {
+  deleteMoveDraft,
+  saveMoveDraft,
+} from '../../../src/core/slices/moveDrafts.slice';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../../src/core/slices/routines.slice';
 import {createSection} from '../../../src/domain/count/section';
@@ -9,7 +12,10 @@ import {getMediaFixturePath} from '../../e2e/support/fixturePaths';
 import {buildMove, buildRoutine} from '../../support/records';
 import {createDrumTrack, openTestLibrary} from './support';
 
-const MANUAL_COUNTS = {sections: [createSection({bpm: 97})], countSource: 'manual'};
+const MANUAL_COUNTS = {
+  sections: [createSection({bpm: 97})],
+  countSource: 'manual',
+};
 
 let library, store, draft, owner;
 
@@ -36,16 +42,29 @@ describe('the result', () => {
 
   test('is found when only the second channel has sound', async () => {
     const drums = createDrumTrack();
-    library.decodeChannels.mockResolvedValue([new Float32Array(drums.length), drums]);
+    library.decodeChannels.mockResolvedValue([
+      new Float32Array(drums.length),
+      drums,
+    ]);
     expect(await runDetection()).toMatchObject({phase: 'applied'});
   });
 
   test('leaves the cues of a routine at their times', async () => {
-    const cues = [{id: 'cue', atMs: 3000, preset: 'turn', text: '', durationMs: 1500}];
-    const routine = buildRoutine({musicPath: draft.videoPath, sections: [createSection({bpm: 118})], countSource: 'default', cues});
+    const cues = [
+      {id: 'cue', atMs: 3000, preset: 'turn', text: '', durationMs: 1500},
+    ];
+    const routine = buildRoutine({
+      musicPath: draft.videoPath,
+      sections: [createSection({bpm: 118})],
+      countSource: 'default',
+      cues,
+    });
     store.dispatch(saveRoutine(routine));
     await runDetection({ownerType: 'routine', ownerId: routine.id});
-    expect(store.getState().routines[routine.id]).toMatchObject({countSource: 'detected', cues});
+    expect(store.getState().routines[routine.id]).toMatchObject({
+      countSource: 'detected',
+      cues,
+    });
   });
 
   test('follows a draft into its saved move', async () => {
@@ -59,8 +78,14 @@ describe('the result', () => {
     store.dispatch(saveMove(draft));
     library.dispatchDuringDecode(saveMoveDraft({...draft, notes: 'Unsaved'}));
     await runDetection();
-    expect(getDraft()).toMatchObject({notes: 'Unsaved', countSource: 'detected'});
-    expect(store.getState().moves[draft.id]).toMatchObject({notes: '', countSource: 'detected'});
+    expect(getDraft()).toMatchObject({
+      notes: 'Unsaved',
+      countSource: 'detected',
+    });
+    expect(store.getState().moves[draft.id]).toMatchObject({
+      notes: '',
+      countSource: 'detected',
+    });
   });
 
   test('reaches a move that was cut from the same video meanwhile', async () => {
@@ -77,7 +102,9 @@ describe('the result', () => {
   });
 
   test('is dropped when the video was replaced', async () => {
-    library.dispatchDuringDecode(saveMoveDraft({...draft, videoPath: await library.storeMedia()}));
+    library.dispatchDuringDecode(
+      saveMoveDraft({...draft, videoPath: await library.storeMedia()}),
+    );
     expect(await runDetection()).toBeUndefined();
     expect(getDraft().sections).toEqual([]);
   });
@@ -128,7 +155,9 @@ describe('the queue', () => {
 
 describe('a failure', () => {
   async function detectInFile(bytes) {
-    const added = await library.addDraft({videoPath: await library.storeMedia(bytes)});
+    const added = await library.addDraft({
+      videoPath: await library.storeMedia(bytes),
+    });
     return runDetection(added.owner);
   }
 
@@ -143,11 +172,16 @@ describe('a failure', () => {
 
   test('reports sound that cannot be decoded', async () => {
     library.decodeChannels.mockRejectedValue(new Error('No decoder'));
-    expect(await runDetection()).toEqual({phase: 'failed', reason: 'undecodable'});
+    expect(await runDetection()).toEqual({
+      phase: 'failed',
+      reason: 'undecodable',
+    });
   });
 
   test('reports a video without a sound track', async () => {
-    expect(await detectInFile(readFileSync(getMediaFixturePath('silent.mp4')))).toEqual({phase: 'failed', reason: 'noSoundTrack'});
+    expect(
+      await detectInFile(readFileSync(getMediaFixturePath('silent.mp4'))),
+    ).toEqual({phase: 'failed', reason: 'noSoundTrack'});
   });
 
   test('refuses more than 15 minutes before decoding', async () => {
@@ -155,7 +189,10 @@ describe('a failure', () => {
     const bytes = readFileSync(getMediaFixturePath('music-short.wav'));
     const sampleRateOffset = 24;
     bytes.writeUInt32LE(50, sampleRateOffset);
-    expect(await detectInFile(bytes)).toEqual({phase: 'failed', reason: 'tooLong'});
+    expect(await detectInFile(bytes)).toEqual({
+      phase: 'failed',
+      reason: 'tooLong',
+    });
     expect(library.decodeChannels).not.toHaveBeenCalled();
   });
 });

@@ -9,10 +9,13 @@ import {createTestServices} from '../../support/services';
 
 /** A decaying low tone on each beat, at 120 BPM. */
 export function createDrumTrack(durationSeconds = 8) {
-  return Float32Array.from({length: durationSeconds * ANALYSIS_SAMPLE_RATE}, (_value, index) => {
-    const seconds = (index / ANALYSIS_SAMPLE_RATE) % 0.5;
-    return Math.cos(2 * Math.PI * 90 * seconds) * Math.exp(-30 * seconds);
-  });
+  return Float32Array.from(
+    {length: durationSeconds * ANALYSIS_SAMPLE_RATE},
+    (_value, index) => {
+      const seconds = (index / ANALYSIS_SAMPLE_RATE) % 0.5;
+      return Math.cos(2 * Math.PI * 90 * seconds) * Math.exp(-30 * seconds);
+    },
+  );
 }
 
 export async function openTestLibrary() {
@@ -21,14 +24,20 @@ export async function openTestLibrary() {
   decodeChannels.mockImplementation(async () => [createDrumTrack()]);
   const {store} = await openLibrary(services);
 
-  async function storeMedia(bytes = readFileSync(getMediaFixturePath('clip.m4v'))) {
+  async function storeMedia(
+    bytes = readFileSync(getMediaFixturePath('clip.m4v')),
+  ) {
     const path = `media/${createTestId()}.mp4`;
     await services.files.writeFile(path, bytes.toString('base64'), 'base64');
     return path;
   }
 
   async function addDraft(fields = {}) {
-    const draft = buildMove({videoPath: await storeMedia(), countSource: 'default', ...fields});
+    const draft = buildMove({
+      videoPath: await storeMedia(),
+      countSource: 'default',
+      ...fields,
+    });
     store.dispatch(saveMoveDraft(draft));
     return {draft, owner: {ownerType: 'moveDraft', ownerId: draft.id}};
   }
@@ -40,7 +49,10 @@ export async function openTestLibrary() {
     storeMedia,
     addDraft,
     getStatus: owner => store.dispatch(getDetectionStatus(owner)),
-    waitForJobs: () => store.dispatch((_dispatch, _getState, {soundJobs}) => soundJobs.enqueueTask(async () => {})),
+    waitForJobs: () =>
+      store.dispatch((_dispatch, _getState, {soundJobs}) =>
+        soundJobs.enqueueTask(async () => {}),
+      ),
     /** Dispatches `action` while the next file is being decoded. */
     dispatchDuringDecode: action =>
       decodeChannels.mockImplementationOnce(async () => {

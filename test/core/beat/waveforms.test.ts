@@ -12,13 +12,19 @@ beforeEach(async () => {
 });
 
 function loadPeaks() {
-  return new Promise(onLoad => library.store.dispatch(requestWaveform({mediaPath, onLoad})));
+  return new Promise(onLoad =>
+    library.store.dispatch(requestWaveform({mediaPath, onLoad})),
+  );
 }
 
 test('peaks are computed on demand and stored', async () => {
   const peaks = await loadPeaks();
   expect(peaks).toHaveLength(PEAK_COUNT);
-  expect(JSON.parse(await library.files.readFile(getWaveformPath(mediaPath), 'utf8'))).toEqual(peaks);
+  expect(
+    JSON.parse(
+      await library.files.readFile(getWaveformPath(mediaPath), 'utf8'),
+    ),
+  ).toEqual(peaks);
 });
 
 test('simultaneous and later requests share one decode', async () => {

@@ -18,7 +18,9 @@ export function buildGrid(
 
 export function requireAccepted(edit: SectionEdit | null) {
   if (!edit?.ok) {
-    throw new Error(`Expected an accepted edit, received ${JSON.stringify(edit)}`);
+    throw new Error(
+      `Expected an accepted edit, received ${JSON.stringify(edit)}`,
+    );
   }
   return edit;
 }

@@ -51,7 +51,7 @@ export function BeatTools({
         {ADJUSTMENTS.map(({id, createEdit}) => (
           <Touchable
             key={id}
-            aria-label={t(`countEditor.adjustments.${id}.label`)}
+            accessibilityHint={t(`countEditor.adjustments.${id}.hint`)}
             disabled={disabled}
             onPress={() => submitEdit(createEdit(grid, index))}
             style={styles.button}>
