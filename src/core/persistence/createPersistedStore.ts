@@ -1,6 +1,7 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
+import {lruMemoize, type UnknownAction} from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
 import pick from 'lodash/pick';
+import {shallowEqual} from 'react-redux';
 import {persistReducer, persistStore, type Storage} from 'redux-persist';
 import type {Services} from '../../services';
 import {createSoundJobs} from '../beat/soundJobs';
@@ -32,6 +33,8 @@ export async function createPersistedStore(
   library: StoredLibrary,
 ): Promise<PersistedStore> {
   const writer = createRecordWriter(services, library);
+  // `commitAction` reduces before its write, and the dispatch reuses that result.
+  const memoizedReducer = lruMemoize(rootReducer, shallowEqual);
   const enqueueWrite = createTaskQueue();
   const enqueueSnapshot = createTaskQueue();
   const errorListeners = new Set<() => void>();
@@ -62,7 +65,7 @@ export async function createPersistedStore(
 
   function commitAction(action: UnknownAction): Promise<void> {
     return enqueueWrite(async () => {
-      const nextState = rootReducer(getSlices(store.getState()), action);
+      const nextState = memoizedReducer(getSlices(store.getState()), action);
       const releasedPaths = await writer.writeState(nextState);
       store.dispatch(action);
       completeWrite(releasedPaths);
@@ -101,7 +104,10 @@ export async function createPersistedStore(
     getCurrentState: () => store.getState(),
     getStoredState: writer.getStoredState,
   });
-  const reducer = persistReducer({...PERSIST_OPTIONS, storage}, rootReducer);
+  const reducer = persistReducer(
+    {...PERSIST_OPTIONS, storage},
+    memoizedReducer,
+  );
   const store: AppStore = createAppStore(reducer, {
     services,
     persistence,
