@@ -54,7 +54,6 @@ function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
         }
         renderItem={({item: move}) => (
           <ListRow
-            aria-label={move.name}
             title={move.name}
             subtitle={formatMoveDetails(move, t)}
             leading={<MoveThumbnail move={move} />}

@@ -9,7 +9,6 @@ import {useServices} from '../../../services/ServicesContext';
 import {RADIUS, SPACING} from '../../../utils/sizes';
 import {FIXED_COLORS} from '../../../utils/themes';
 import {MoveCover} from '../../../widgets/MoveCover';
-import {formatMoveDetails} from '../../../widgets/MovePicker';
 
 const OVERLAY_COLORS = [
   FIXED_COLORS.clear,
@@ -31,21 +30,9 @@ export const MoveCard = memo(function MoveCardContent({
   return (
     <Touchable
       testID="move-card"
-      aria-label={move.name}
-      accessibilityHint={formatMoveDetails(move, t)}
       onPress={() => navigation.navigate('Move', {moveId: move.id})}
       style={styles.card}>
       <MoveCover move={move} isLarge style={StyleSheet.absoluteFill} />
-      {bpm !== undefined && (
-        <View style={styles.bpmBadge}>
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={1.5}
-            style={styles.text}>
-            {t('common.bpmValue', {bpm})}
-          </AppText>
-        </View>
-      )}
       <Gradient
         colors={OVERLAY_COLORS}
         locations={OVERLAY_LOCATIONS}
@@ -59,6 +46,16 @@ export const MoveCard = memo(function MoveCardContent({
           </AppText>
         )}
       </Gradient>
+      {bpm !== undefined && (
+        <View style={styles.bpmBadge}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            style={styles.text}>
+            {t('common.bpmValue', {bpm})}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 });

@@ -22,8 +22,6 @@ export function SetCard({set}: {set: MoveSet}): ReactElement {
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={set.name}
-        accessibilityHint={details}
         onPress={() => navigation.navigate('SetEditor', {setId: set.id})}
         style={styles.summary}>
         <MoveCover move={cover} style={styles.cover} />
