@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {getDetectionStatus} from '../../../src/core/beat';
 import {openLibrary} from '../../../src/core/persistence/openLibrary';
 import {saveMoveDraft} from '../../../src/core/slices/moveDrafts.slice';
-import {ANALYSIS_SAMPLE_RATE} from '../../../src/domain/beat';
+import {ANALYSIS_SAMPLE_RATE} from '../../../src/domain/beat/constants';
 import {getMediaFixturePath} from '../../e2e/support/fixturePaths';
 import {buildMove, createTestId} from '../../support/records';
 import {createTestServices} from '../../support/services';
