@@ -144,9 +144,29 @@ export function listSteps({section, eight}: SheetRow): SheetStep[] {
     : [];
 }
 
+/** The first step of each count of `row`. */
+export function listCounts(row: SheetRow): SheetStep[] {
+  return listSteps(row).filter(step => step.subdivisionIndex === 0);
+}
+
 /** The row that contains `atMs`, or the first or last row outside the grid. */
 export function findRow(grid: SheetGrid, atMs: number): SheetRow {
   return grid.rows[Math.max(0, findStartedIndex(grid.rowStartsMs, atMs))];
+}
+
+/** From 0 to the row's step count. A rest counts as a single step. */
+export function findNearestStepBoundary(row: SheetRow, atMs: number): number {
+  const {section, eight} = row;
+  if (!eight) {
+    return atMs > row.startMs ? 1 : 0;
+  }
+  const stepsPerCount = getStepsPerCount(section);
+  return clamp(
+    Math.round(getBeatPosition(section, atMs, stepsPerCount)) -
+      eight.firstBeatIndex * stepsPerCount,
+    0,
+    countSteps(section, eight),
+  );
 }
 
 /** The position nearest `atMs`. Every time has one, so no note is hidden. */
@@ -164,11 +184,8 @@ export function findNearestPosition(
   if (!eight) {
     return {row, step: null};
   }
-  const stepsPerCount = getStepsPerCount(section);
-  const stepIndex = clamp(
-    Math.round(getBeatPosition(section, snappedMs, stepsPerCount)) -
-      eight.firstBeatIndex * stepsPerCount,
-    0,
+  const stepIndex = Math.min(
+    findNearestStepBoundary(row, snappedMs),
     countSteps(section, eight) - 1,
   );
   return {row, step: createStep(section, eight, stepIndex)};

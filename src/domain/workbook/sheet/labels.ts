@@ -6,7 +6,9 @@ import {
   getSheetGrid,
   type RoutineTiming,
   type SheetGrid,
+  type SheetPosition,
   type SheetRow,
+  type SheetStep,
 } from './grid';
 
 /** "Eight 5", or "Rest". */
@@ -16,14 +18,24 @@ export function formatRowLabel({eight}: SheetRow, t: TFunction): string {
     : t('countSheet.rest');
 }
 
+/** "Eight 5 · 3&", or the row's label for a position without a step. */
+export function formatPositionLabel(
+  {row, step}: SheetPosition,
+  t: TFunction,
+): string {
+  const rowLabel = formatRowLabel(row, t);
+  return step ? `${rowLabel} · ${step.label}` : rowLabel;
+}
+
 /** "Eight 5 · 3&" for the step nearest `atMs`, or "Rest · 0:03". */
 export function formatCountLabel(
   routine: RoutineTiming,
   atMs: number,
   t: TFunction,
 ): string {
-  const {row, step} = findNearestPosition(getSheetGrid(routine), atMs);
-  return `${formatRowLabel(row, t)} · ${step?.label ?? formatDuration(atMs)}`;
+  const position = findNearestPosition(getSheetGrid(routine), atMs);
+  const label = formatPositionLabel(position, t);
+  return position.step ? label : `${label} · ${formatDuration(atMs)}`;
 }
 
 /** The stored name, "Rest", or "Section 2" for the second counted section. */
@@ -51,4 +63,20 @@ export function formatSectionTime(
 ): string {
   const endMs = getSectionEndMs(sections, sectionIndex, durationMs);
   return `${formatDuration(sections[sectionIndex].startMs)}–${formatDuration(endMs)}`;
+}
+
+/** "120 BPM · 0:16–0:48". A rest has no tempo. */
+export function formatSectionDetails(
+  grid: SheetGrid,
+  sectionIndex: number,
+  t: TFunction,
+): string {
+  const {kind, bpm} = grid.sections[sectionIndex];
+  const time = formatSectionTime(grid, sectionIndex);
+  return kind === 'rest' ? time : `${t('common.bpmValue', {bpm})} · ${time}`;
+}
+
+/** "3&", or the time of an item that lies in a rest. */
+export function formatStepLabel(step: SheetStep | null, atMs: number): string {
+  return step?.label ?? formatDuration(atMs);
 }

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import {formatDuration} from '../../formatDuration';
+import sortBy from 'lodash/sortBy';
 import type {CountNote} from '../../routine/types';
 import {
   findNearestPosition,
@@ -47,7 +47,28 @@ export function groupNotesByRow(
   return groupBy(listWrittenNotes(grid, notes), ({row}) => row.index);
 }
 
-/** "3&", or the time of a count note that lies in a rest. */
-export function formatNoteLabel({note, step}: PositionedNote): string {
-  return step?.label ?? formatDuration(note.atMs);
+/** The notes at one position, those with text first. */
+export function findNotesAt(
+  grid: SheetGrid,
+  notes: readonly CountNote[],
+  {row, step}: SheetPosition,
+): CountNote[] {
+  const matchingNotes = notes.filter(note => {
+    const position = positionNote(grid, note);
+    return (
+      note.scope === (step ? 'count' : 'row') &&
+      position.row.index === row.index &&
+      position.step?.index === step?.index
+    );
+  });
+  return sortBy(matchingNotes, [note => !hasText(note), note => note.atMs]);
+}
+
+export function createNoteAt(
+  {row, step}: SheetPosition,
+  id: string,
+): CountNote {
+  return step
+    ? {id, atMs: step.atMs, scope: 'count', text: ''}
+    : {id, atMs: row.startMs, scope: 'row', text: ''};
 }
