@@ -26,12 +26,6 @@ function getSliceHeightPx(
   return heightPx - (lineOffsets.length - lineCount) * lineHeightPx;
 }
 
-function getMinHeightPx(measurement: BlockMeasurement): number {
-  return measurement.lineOffsets.length >= 2 * MIN_LINE_COUNT
-    ? getSliceHeightPx(measurement, MIN_LINE_COUNT)
-    : measurement.heightPx;
-}
-
 /** Returns the markup of each page's blocks. There is at least one page. */
 export function paginateBlocks(
   blocks: readonly DocumentBlock[],
@@ -44,6 +38,17 @@ export function paginateBlocks(
 
   function getHeightPx(block: DocumentBlock | undefined): number {
     return block ? getMeasurement(block).heightPx : 0;
+  }
+
+  /** The least of `block` that may end a page. */
+  function getMinHeightPx(block: DocumentBlock): number {
+    const measurement = getMeasurement(block);
+    const canBreak =
+      !block.avoidBreakInside &&
+      measurement.lineOffsets.length >= 2 * MIN_LINE_COUNT;
+    return canBreak
+      ? getSliceHeightPx(measurement, MIN_LINE_COUNT)
+      : measurement.heightPx;
   }
 
   function appendHtml(html: string, heightPx: number): void {
@@ -67,7 +72,7 @@ export function paginateBlocks(
   function appendBlock(block: DocumentBlock): void {
     const measurement = getMeasurement(block);
     const {heightPx, lineOffsets, lineHeightPx} = measurement;
-    reserveHeight(block, getMinHeightPx(measurement));
+    reserveHeight(block, getMinHeightPx(block));
     if (!block.sliceHtml || heightPx <= freeHeightPx) {
       appendHtml(block.html, heightPx);
       return;
@@ -102,7 +107,7 @@ export function paginateBlocks(
   for (const group of groupKeptBlocks(blocks)) {
     const keptHeightPx =
       sumBy(group.slice(0, -1), getHeightPx) +
-      getMinHeightPx(getMeasurement(group[group.length - 1]));
+      getMinHeightPx(group[group.length - 1]);
     reserveHeight(group[0], keptHeightPx);
     group.forEach(appendBlock);
   }

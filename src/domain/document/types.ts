@@ -20,6 +20,8 @@ export interface DocumentBlock {
   html: string;
   /** Forbids a page break after the block, unless the run exceeds a page. */
   keepWithNext?: boolean;
+  /** Keeps a text block whole, unless it exceeds a page. */
+  avoidBreakInside?: boolean;
   /** Printed above the block when it opens a page, such as a table header. */
   continuationHeader?: DocumentBlock;
   /** Allows a page break between lines. See `createTextBlock`. */

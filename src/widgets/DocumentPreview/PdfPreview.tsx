@@ -41,7 +41,13 @@ export function PdfPreview({
 
   return (
     <PreviewLayout
-      pageCount={readyFile?.pageCount}
+      caption={
+        readyFile &&
+        t('handout.document.pageCount', {
+          count: readyFile.pageCount,
+          paper: t(`handout.paper.${printDocument.pageSetup.paper}`),
+        })
+      }
       secondaryAction={secondaryAction}
       isSharing={isSharing}
       onShare={readyFile && (() => handleShare(readyFile))}>

@@ -7,7 +7,8 @@ import {usePlan} from '../../hooks/usePlan';
 import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../utils/sizes';
 
 interface PreviewLayoutProps {
-  pageCount?: number;
+  /** Displayed over the pages. */
+  caption?: string;
   secondaryAction?: ReactNode;
   isSharing?: boolean;
   /** Absent until there is a file to share. */
@@ -16,7 +17,7 @@ interface PreviewLayoutProps {
 }
 
 export function PreviewLayout({
-  pageCount,
+  caption,
   secondaryAction,
   isSharing,
   onShare,
@@ -29,11 +30,9 @@ export function PreviewLayout({
     <View style={styles.column}>
       <View style={styles.viewer}>
         {children}
-        {pageCount !== undefined && (
-          <View role="status" style={styles.pageCount}>
-            <AppText variant="caption">
-              {t('handout.document.pageCount', {count: pageCount})}
-            </AppText>
+        {caption !== undefined && (
+          <View role="status" style={styles.caption}>
+            <AppText variant="caption">{caption}</AppText>
           </View>
         )}
       </View>
@@ -71,7 +70,7 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADIUS.md,
     backgroundColor: palette.divider,
   },
-  pageCount: {
+  caption: {
     position: 'absolute',
     bottom: SPACING.lg,
     alignSelf: 'center',

@@ -1,0 +1,69 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import times from 'lodash/times';
+import {saveRoutine} from '../../src/core/slices/routines.slice';
+import {openWorkbook, pressControl} from '../support/openWorkbook';
+import {buildRoutine} from '../support/records';
+import {renderApp} from '../support/renderApp';
+import {createTestServices} from '../support/services';
+import {createSubscription} from '../support/services/billing';
+
+const MEASUREMENT = {
+  frameHeightPx: 50,
+  blocks: times(20, () => ({heightPx: 30, lineOffsets: [], lineHeightPx: 0})),
+};
+
+async function openHandout(plan = 'annual') {
+  const routine = buildRoutine({name: 'AC/DC', musicDurationMs: 8000});
+  const services = createTestServices();
+  services.billing.appStore.subscription = createSubscription(plan);
+  await renderApp({actions: [saveRoutine(routine)], services});
+  await openWorkbook(routine.name);
+  await pressControl('Class PDF');
+  return services;
+}
+
+async function submitMeasurement() {
+  const view = await screen.findByLabelText('Page layout', {
+    includeHiddenElements: true,
+  });
+  fireEvent(view, 'message', JSON.stringify(MEASUREMENT));
+}
+
+test('export opens the Paywall on the free tier', async () => {
+  await openHandout('none');
+
+  expect(await screen.findByText('Share and print with Pro')).toBeOnTheScreen();
+});
+
+test("shares the previewed file under the routine's name", async () => {
+  const {share} = await openHandout();
+  await submitMeasurement();
+  const {path} = (await screen.findByLabelText('PDF preview')).props;
+
+  await pressControl('Share PDF');
+
+  expect(path).toMatch(/^cache\/.*\/AC DC - class notes\.pdf$/);
+  expect(share.shareFile).toHaveBeenCalledWith(path, 'application/pdf');
+});
+
+test('deletes a preview that was never shared', async () => {
+  const {files} = await openHandout();
+  await submitMeasurement();
+  const {path} = (await screen.findByLabelText('PDF preview')).props;
+
+  await pressControl('Back');
+
+  await waitFor(async () => expect(await files.getSizeBytes(path)).toBeNull());
+});
+
+test('names a full disk, and tries again', async () => {
+  const {pdf} = await openHandout();
+  pdf.writePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+  await submitMeasurement();
+  await screen.findByText('Not enough storage');
+
+  await pressControl('Try again');
+  await submitMeasurement();
+
+  expect(await screen.findByLabelText('PDF preview')).toBeOnTheScreen();
+});
