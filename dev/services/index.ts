@@ -1,16 +1,22 @@
 import type {Services} from '../../src/services';
 import {getConditions} from '../deviceConditions';
 import {INSTALL_NAME} from '../install';
+import {createBrowserArchive} from './archive';
 import {createBrowserAudio} from './audio';
 import {createBrowserAudioDecoder} from './audioDecoder';
 import {browserBilling} from './billing';
 import {createBrowserCamera} from './camera';
 import {createBrowserClipboard} from './clipboard';
+import {createBrowserDatePicker} from './datePicker';
 import {createBrowserDragList} from './dragList';
+import {createBrowserExternalDisplay} from './externalDisplay';
 import {createBrowserExternalLinks} from './externalLinks';
 import {createBrowserFiles} from './files';
 import {BrowserGradient} from './gradient';
+import {createBrowserHandTracking} from './handTracking';
+import {createBrowserHealth} from './health';
 import {createBrowserHtmlView} from './htmlView';
+import {createBrowserIncomingFiles} from './incomingFiles';
 import {createBrowserKeyValueStore} from './keyValueStore';
 import {createBrowserMediaPicker} from './mediaPicker';
 import {browserNetwork} from './network';
@@ -18,6 +24,9 @@ import {createBrowserPdf} from './pdf';
 import {browserPermissions} from './permissions';
 import {createBrowserShare} from './share';
 import {createBrowserVideoInspector} from './videoInspector';
+import {createBrowserVideoTrimmer} from './videoTrimmer';
+import {createBrowserViewCapture} from './viewCapture';
+import {createBrowserVoice} from './voice';
 import {browserWakeLock} from './wakeLock';
 
 const STORAGE_OPTIONS = {
@@ -29,17 +38,23 @@ const STORAGE_OPTIONS = {
 export async function createBrowserServices(): Promise<Services> {
   const files = await createBrowserFiles(STORAGE_OPTIONS);
   return {
+    archive: createBrowserArchive(files),
     audio: createBrowserAudio(),
     audioDecoder: createBrowserAudioDecoder(files),
     billing: browserBilling,
     camera: createBrowserCamera(files),
     clipboard: createBrowserClipboard(),
     createId: () => crypto.randomUUID(),
+    datePicker: createBrowserDatePicker(),
     dragList: createBrowserDragList(),
+    externalDisplay: createBrowserExternalDisplay(),
     externalLinks: createBrowserExternalLinks(),
     files,
     Gradient: BrowserGradient,
+    handTracking: createBrowserHandTracking(),
+    health: createBrowserHealth(),
     htmlView: createBrowserHtmlView(),
+    incomingFiles: createBrowserIncomingFiles(),
     keyValueStore: createBrowserKeyValueStore(STORAGE_OPTIONS),
     mediaPicker: createBrowserMediaPicker(files),
     network: browserNetwork,
@@ -47,6 +62,9 @@ export async function createBrowserServices(): Promise<Services> {
     permissions: browserPermissions,
     share: createBrowserShare(files),
     videoInspector: createBrowserVideoInspector(files),
+    videoTrimmer: createBrowserVideoTrimmer(files),
+    viewCapture: createBrowserViewCapture(files),
+    voice: createBrowserVoice(),
     wakeLock: browserWakeLock,
   };
 }

@@ -1,14 +1,20 @@
 import type {ComponentType} from 'react';
+import type {ArchiveService} from './archive';
 import type {AudioService} from './audio';
 import type {AudioDecoderService} from './audioDecoder';
 import type {BillingService} from './billing';
 import type {CameraService} from './camera';
 import type {ClipboardService} from './clipboard';
+import type {DatePickerService} from './datePicker';
 import type {DragListService} from './dragList';
+import type {ExternalDisplayService} from './externalDisplay';
 import type {ExternalLinksService} from './externalLinks';
 import type {FileService} from './files';
 import type {GradientProps} from './gradient';
+import type {HandTrackingService} from './handTracking';
+import type {HealthService} from './health';
 import type {HtmlViewService} from './htmlView';
+import type {IncomingFilesService} from './incomingFiles';
 import type {KeyValueStore} from './keyValueStore';
 import type {MediaPickerService} from './mediaPicker';
 import type {NetworkService} from './network';
@@ -16,10 +22,14 @@ import type {PdfService} from './pdf';
 import type {PermissionService} from './permissions';
 import type {ShareService} from './share';
 import type {VideoInspectorService} from './videoInspector';
+import type {VideoTrimmerService} from './videoTrimmer';
+import type {ViewCaptureService} from './viewCapture';
+import type {VoiceService} from './voice';
 import type {WakeLockService} from './wakeLock';
 
 /** Every device ability. An entry point builds these and passes them to `App`. */
 export interface Services {
+  archive: ArchiveService;
   audio: AudioService;
   audioDecoder: AudioDecoderService;
   billing: BillingService;
@@ -27,11 +37,16 @@ export interface Services {
   clipboard: ClipboardService;
   /** Returns a random UUID. */
   createId(): string;
+  datePicker: DatePickerService;
   dragList: DragListService;
+  externalDisplay: ExternalDisplayService;
   externalLinks: ExternalLinksService;
   files: FileService;
   Gradient: ComponentType<GradientProps>;
+  handTracking: HandTrackingService;
+  health: HealthService;
   htmlView: HtmlViewService;
+  incomingFiles: IncomingFilesService;
   keyValueStore: KeyValueStore;
   mediaPicker: MediaPickerService;
   network: NetworkService;
@@ -39,5 +54,8 @@ export interface Services {
   permissions: PermissionService;
   share: ShareService;
   videoInspector: VideoInspectorService;
+  videoTrimmer: VideoTrimmerService;
+  viewCapture: ViewCaptureService;
+  voice: VoiceService;
   wakeLock: WakeLockService;
 }

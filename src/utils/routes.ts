@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CvEntryKind} from '../domain/cv/types';
 import type {PaywallReason} from '../domain/plan/access';
 import type {ReferenceType} from '../domain/progress/practice';
 
@@ -46,6 +47,14 @@ export type RootStackParams = {
   };
   SpeakerDelay: undefined;
   SetEditor: {setId: string} | undefined;
+  PracticeSummary: {practiceId: string};
+  TrophyEditor: {trophyId: string} | undefined;
+  Insights: undefined;
+  CvEntryEditor: {kind: CvEntryKind; entryId?: string};
+  CvExport: undefined;
+  Settings: undefined;
+  PackageImport: {uri: string} | undefined;
+  PackageExport: {refType: ReferenceType; refId: string};
   Paywall: {reason: PaywallReason} | undefined;
 };
 

@@ -1,0 +1,5 @@
+import type {DatePickerService} from '../../src/services/datePicker';
+
+export function createBrowserDatePicker(): DatePickerService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {ExternalDisplayService} from '../../src/services/externalDisplay';
+
+export function createBrowserExternalDisplay(): ExternalDisplayService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {HandTrackingService} from '../../src/services/handTracking';
+
+export function createBrowserHandTracking(): HandTrackingService {
+  return {};
+}

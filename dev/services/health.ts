@@ -1,0 +1,5 @@
+import type {HealthService} from '../../src/services/health';
+
+export function createBrowserHealth(): HealthService {
+  return {};
+}

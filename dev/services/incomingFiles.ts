@@ -1,0 +1,5 @@
+import type {IncomingFilesService} from '../../src/services/incomingFiles';
+
+export function createBrowserIncomingFiles(): IncomingFilesService {
+  return {};
+}

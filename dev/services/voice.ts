@@ -1,0 +1,5 @@
+import type {VoiceService} from '../../src/services/voice';
+
+export function createBrowserVoice(): VoiceService {
+  return {};
+}

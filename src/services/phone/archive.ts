@@ -1,0 +1,3 @@
+import type {ArchiveService} from '../archive';
+
+export const phoneArchive: ArchiveService = {};

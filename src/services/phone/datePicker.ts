@@ -1,0 +1,3 @@
+import type {DatePickerService} from '../datePicker';
+
+export const phoneDatePicker: DatePickerService = {};

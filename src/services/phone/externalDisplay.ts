@@ -1,0 +1,3 @@
+import type {ExternalDisplayService} from '../externalDisplay';
+
+export const phoneExternalDisplay: ExternalDisplayService = {};

@@ -1,0 +1,3 @@
+import type {HandTrackingService} from '../handTracking';
+
+export const phoneHandTracking: HandTrackingService = {};

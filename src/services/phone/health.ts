@@ -1,0 +1,3 @@
+import type {HealthService} from '../health';
+
+export const phoneHealth: HealthService = {};

@@ -1,0 +1,3 @@
+import type {IncomingFilesService} from '../incomingFiles';
+
+export const phoneIncomingFiles: IncomingFilesService = {};

@@ -1,0 +1,3 @@
+import type {VideoTrimmerService} from '../videoTrimmer';
+
+export const phoneVideoTrimmer: VideoTrimmerService = {};

@@ -1,0 +1,3 @@
+import type {ViewCaptureService} from '../viewCapture';
+
+export const phoneViewCapture: ViewCaptureService = {};

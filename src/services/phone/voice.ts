@@ -1,0 +1,3 @@
+import type {VoiceService} from '../voice';
+
+export const phoneVoice: VoiceService = {};

@@ -1,0 +1,3 @@
+export function createFakeArchive(_files) {
+  return {};
+}

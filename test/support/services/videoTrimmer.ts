@@ -1,0 +1,3 @@
+export function createFakeVideoTrimmer(_files) {
+  return {};
+}

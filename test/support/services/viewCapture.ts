@@ -1,0 +1,3 @@
+export function createFakeViewCapture(_files) {
+  return {};
+}
