@@ -2,10 +2,27 @@ import type {BrowserContextOptions, LaunchOptions} from '@playwright/test';
 import {findChromium} from '../../../scripts/findChromium';
 import {getMediaFixturePath} from './fixturePaths';
 
+// The omnibox popups start two extra renderers for every test. The switch
+// replaces Playwright's own list, so its background services are repeated here.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
   args: [
     '--autoplay-policy=no-user-gesture-required',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-gpu',
     '--disable-quic',
     // Nothing may leave the machine; tests fulfil remote URLs with page.route.
