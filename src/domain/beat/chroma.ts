@@ -96,3 +96,27 @@ export function measureChordChange(
   const similarity = computeCosineSimilarity(before, after);
   return similarity > 0 ? Math.max(0, 1 - similarity) : 0;
 }
+
+/** The share of the spectrum that changes from hop to hop; near 0 for a held sound. */
+export function measureSpectralChange(
+  chroma: CumulativeChroma,
+  startFrame: number,
+  frameCount: number,
+): number {
+  const rows = chroma.slice(
+    Math.floor(startFrame / FRAMES_PER_HOP),
+    Math.ceil((startFrame + frameCount) / FRAMES_PER_HOP),
+  );
+  let changeSum = 0;
+  let magnitudeSum = 0;
+  for (let index = 2; index < rows.length; index += 1) {
+    for (let pitchClass = 0; pitchClass < PITCH_CLASS_COUNT; pitchClass += 1) {
+      const current = rows[index][pitchClass] - rows[index - 1][pitchClass];
+      const previous =
+        rows[index - 1][pitchClass] - rows[index - 2][pitchClass];
+      changeSum += Math.abs(current - previous);
+      magnitudeSum += Math.max(current, previous);
+    }
+  }
+  return magnitudeSum > 0 ? changeSum / magnitudeSum : 1;
+}

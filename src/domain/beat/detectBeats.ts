@@ -1,6 +1,7 @@
-import {appendRun, MIN_RUN_BEATS, refineBoundaries} from './boundaries';
+import {refineBoundaries} from './boundaries';
 import {computeChroma} from './chroma';
 import {ANALYSIS_SAMPLE_RATE} from './constants';
+import {hasFullBar, joinRuns} from './joinRuns';
 import {findMeter} from './meter';
 import {computeOnsets} from './onsets';
 import {computeCorrelogram} from './periodicity';
@@ -8,13 +9,45 @@ import {alignToBeat} from './phase';
 import {trackPulse} from './pulse';
 import {buildSections} from './sections';
 import {findSegments} from './segments';
-import {fitSteadySpans} from './steadySpans';
-import {forEachIndex, mapTasks, scaleProgress, type Task} from './task';
-import type {BeatDetection, BeatRun} from './types';
+import {fitSteadySpans, type SteadySpan} from './steadySpans';
+import {mapTasks, scaleProgress, type Task} from './task';
+import type {AudioFeatures, BeatDetection, BeatRun} from './types';
 import {measureAmplitudes, SILENCE_AMPLITUDE} from './waveformPeaks';
 
-/** Under three seconds, even a fast bar does not repeat. */
+/** In less time, even a fast bar does not repeat. */
 const MIN_DURATION_MS = 3000;
+
+function* findBeatRuns(features: AudioFeatures): Task<BeatRun[]> {
+  const envelope = features.onsets.total;
+  const correlogram = yield* scaleProgress(
+    computeCorrelogram(envelope),
+    0,
+    0.25,
+  );
+  const segments = yield* scaleProgress(
+    findSegments(features, correlogram),
+    0.25,
+    0.5,
+  );
+  const pulseTask = mapTasks(segments, segment =>
+    trackPulse(envelope, segment),
+  );
+  const pulses = yield* scaleProgress(pulseTask, 0.5, 0.7);
+  const alignmentTask = mapTasks(pulses.flat().filter(hasFullBar), pulse =>
+    alignToBeat(features, pulse),
+  );
+  const alignedRuns = yield* scaleProgress(alignmentTask, 0.7, 0.9);
+  const boundaryTask = mapTasks(alignedRuns, run =>
+    refineBoundaries(features, run),
+  );
+  const runs = yield* scaleProgress(boundaryTask, 0.9, 0.95);
+  return yield* scaleProgress(joinRuns(runs.filter(hasFullBar)), 0.95, 1);
+}
+
+function* countRun(features: AudioFeatures, run: BeatRun): Task<SteadySpan[]> {
+  const meter = yield* scaleProgress(findMeter(features, run), 0, 0.5);
+  return yield* scaleProgress(fitSteadySpans(run, meter), 0.5, 1);
+}
 
 /**
  * Finds the count sections of mono `samples` at `ANALYSIS_SAMPLE_RATE`. Yields
@@ -25,63 +58,20 @@ export function* detectBeats(samples: Float32Array): Task<BeatDetection> {
   if (durationMs < MIN_DURATION_MS) {
     return {status: 'none', reason: 'tooShort'};
   }
-  const {values: amplitudes, maximum} = yield* scaleProgress(
-    measureAmplitudes(samples),
-    0,
-    0.03,
-  );
-  if (maximum <= SILENCE_AMPLITUDE) {
+  const amplitudes = yield* scaleProgress(measureAmplitudes(samples), 0, 0.03);
+  if (amplitudes.maximum <= SILENCE_AMPLITUDE) {
     return {status: 'none', reason: 'silence'};
   }
-  const onsets = yield* scaleProgress(computeOnsets(samples), 0.03, 0.6);
-  const chroma = yield* scaleProgress(computeChroma(samples), 0.6, 0.8);
-  const correlogram = yield* scaleProgress(
-    computeCorrelogram(onsets.total),
-    0.8,
-    0.85,
-  );
-  const segments = yield* scaleProgress(
-    findSegments(correlogram, onsets.total.length),
-    0.85,
-    0.88,
-  );
-  const pulses = yield* scaleProgress(
-    mapTasks(segments, segment => trackPulse(onsets.total, segment)),
-    0.88,
-    0.93,
-  );
-  const aligned = yield* scaleProgress(
-    mapTasks(
-      pulses.flat().filter(pulse => pulse.length >= MIN_RUN_BEATS),
-      pulse => alignToBeat(onsets, chroma, pulse),
-    ),
-    0.93,
-    0.96,
-  );
-  const refined = yield* scaleProgress(
-    mapTasks(aligned, run => refineBoundaries({onsets, amplitudes}, run)),
-    0.96,
-    0.97,
-  );
-  let runs: BeatRun[] = [];
-  yield* scaleProgress(
-    forEachIndex(refined.length, 1, index => {
-      runs = appendRun(runs, refined[index]);
-    }),
-    0.97,
-    0.97,
-  );
-  const meters = yield* scaleProgress(
-    mapTasks(runs, run => findMeter(onsets, chroma, run)),
-    0.97,
-    0.99,
-  );
-  const spans = yield* scaleProgress(
-    mapTasks(runs, (run, index) => fitSteadySpans(run, meters[index])),
-    0.99,
-    1,
-  );
-  return runs.length > 0
-    ? {status: 'found', sections: buildSections(spans.flat(), durationMs)}
-    : {status: 'none', reason: 'noBeat'};
+  const features: AudioFeatures = {
+    amplitudes: amplitudes.values,
+    onsets: yield* scaleProgress(computeOnsets(samples), 0.03, 0.68),
+    chroma: yield* scaleProgress(computeChroma(samples), 0.68, 0.86),
+  };
+  const runs = yield* scaleProgress(findBeatRuns(features), 0.86, 0.98);
+  if (runs.length === 0) {
+    return {status: 'none', reason: 'noBeat'};
+  }
+  const spanTask = mapTasks(runs, run => countRun(features, run));
+  const spans = yield* scaleProgress(spanTask, 0.98, 1);
+  return {status: 'found', sections: buildSections(spans.flat(), durationMs)};
 }

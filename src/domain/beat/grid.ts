@@ -1,4 +1,8 @@
+import {FRAME_MS} from './constants';
 import type {Beat} from './types';
+
+/** A count that stays further than 40 ms from the music feels off. */
+export const MAX_DEVIATION_FRAMES = 40 / FRAME_MS;
 
 /** A constant tempo: beat `n` falls at `firstFrame + n * period`. */
 export interface Grid {

@@ -10,7 +10,10 @@ export interface Onsets {
   mid: Float32Array;
   /** Up to 5.5 kHz: snare, claps and hi-hats. */
   high: Float32Array;
+  /** The other four envelopes together. */
   total: Float32Array;
+  /** 130 to 320 Hz, uncompressed: how hard a kick or snare is struck. */
+  drum: Float32Array;
 }
 
 const WINDOW_SIZE = 256;
@@ -22,6 +25,8 @@ const BAND_EDGES = [
 const BAND_COUNT = BAND_EDGES.length - 1;
 const FIRST_MID_BAND = 3;
 const FIRST_HIGH_BAND = 14;
+const FIRST_DRUM_BAND = 2;
+const LAST_DRUM_BAND = 4;
 /** A band's level is averaged over about one bar. */
 const LEVEL_FRAMES = 2 * FRAMES_PER_SECOND;
 /** Magnitudes under -80 dBFS are inaudible. */
@@ -29,8 +34,14 @@ const MAGNITUDE_FLOOR = 1e-4;
 /** Swells slower than about half a second are dynamics, not attacks. */
 const TREND_RADIUS_FRAMES = 16;
 
+/** Bounds the first hit after a silence, whose recent level is near zero. */
+const MAX_DRUM_RATIO = 10;
+/** Keeps soft hi-hats, which rise in many bands, from outweighing the drums. */
+const DRUM_WEIGHT = 2;
+
 interface BandState {
   levels: Float32Array;
+  rises: Float32Array;
   previousMagnitudes: Float32Array;
   earlierMagnitudes: Float32Array;
 }
@@ -47,7 +58,7 @@ function measureFlux(
   endBand: number,
   levelRate: number,
 ): number {
-  const {levels, previousMagnitudes, earlierMagnitudes} = state;
+  const {levels, rises, previousMagnitudes, earlierMagnitudes} = state;
   let growth = 1;
   for (let band = startBand; band < endBand; band += 1) {
     const end = 2 * BAND_EDGES[band + 1];
@@ -61,7 +72,9 @@ function measureFlux(
     const previous = previousMagnitudes[band];
     const baseline = (previous + earlierMagnitudes[band]) / 2;
     levels[band] += (magnitude - levels[band]) * levelRate;
+    rises[band] = 0;
     if (magnitude > baseline) {
+      rises[band] = magnitude - baseline;
       const level = levels[band] + MAGNITUDE_FLOOR;
       growth *= (magnitude + level) / (baseline + level);
     }
@@ -69,6 +82,16 @@ function measureFlux(
     previousMagnitudes[band] = magnitude;
   }
   return Math.log(growth);
+}
+
+function measureDrumRise({rises, levels}: BandState): number {
+  let rise = 0;
+  let level = MAGNITUDE_FLOOR;
+  for (let band = FIRST_DRUM_BAND; band <= LAST_DRUM_BAND; band += 1) {
+    rise += rises[band];
+    level += levels[band];
+  }
+  return rise / (level + rise / MAX_DRUM_RATIO);
 }
 
 /** Smooths `flux` by the timing spread of a played note, less its local mean. */
@@ -97,6 +120,7 @@ export function* computeOnsets(samples: Float32Array): Task<Onsets> {
   const readSpectrum = createSpectrumReader(samples, WINDOW_SIZE);
   const state: BandState = {
     levels: new Float32Array(BAND_COUNT),
+    rises: new Float32Array(BAND_COUNT),
     previousMagnitudes: new Float32Array(BAND_COUNT),
     earlierMagnitudes: new Float32Array(BAND_COUNT),
   };
@@ -104,6 +128,7 @@ export function* computeOnsets(samples: Float32Array): Task<Onsets> {
   const mid = new Float32Array(frameCount);
   const high = new Float32Array(frameCount);
   const total = new Float32Array(frameCount);
+  const drum = new Float32Array(frameCount);
   const fluxTask = forEachIndex(frameCount, 24, frame => {
     const spectrum = readSpectrum(frame * HOP_SIZE);
     const rate = 1 / Math.min(frame + 1, LEVEL_FRAMES);
@@ -122,10 +147,13 @@ export function* computeOnsets(samples: Float32Array): Task<Onsets> {
       BAND_COUNT,
       rate,
     );
-    total[frame] = low[frame] + mid[frame] + high[frame];
+    drum[frame] = measureDrumRise(state);
+    total[frame] =
+      low[frame] + mid[frame] + high[frame] + DRUM_WEIGHT * drum[frame];
   });
-  yield* scaleProgress(fluxTask, 0, 0.96);
+  yield* scaleProgress(fluxTask, 0, 0.95);
   return {
+    drum: yield* scaleProgress(removeTrend(drum), 0.95, 0.96),
     low: yield* scaleProgress(removeTrend(low), 0.96, 0.97),
     mid: yield* scaleProgress(removeTrend(mid), 0.97, 0.98),
     high: yield* scaleProgress(removeTrend(high), 0.98, 0.99),

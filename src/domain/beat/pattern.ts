@@ -1,10 +1,13 @@
 import {forEachIndex, type Task} from './task';
+import type {Beat} from './types';
 import {addScaled, interpolateAt} from './vector';
+
+const MIN_SIMILARITY = 0.01;
 
 /** Samples `envelope` at `stepCount` even steps across one beat. */
 export function readPattern(
   envelope: Float32Array,
-  beatFrame: number,
+  startFrame: number,
   period: number,
   stepCount: number,
 ): Float32Array {
@@ -12,23 +15,30 @@ export function readPattern(
   for (let step = 0; step < stepCount; step += 1) {
     pattern[step] = interpolateAt(
       envelope,
-      beatFrame + (step * period) / stepCount,
+      startFrame + (step * period) / stepCount,
     );
   }
   return pattern;
 }
 
-/** The mean of the patterns that start at `beatFrames`. */
 export function* averagePatterns(
   envelope: Float32Array,
-  beatFrames: readonly number[],
-  period: number,
+  beats: readonly Beat[],
   stepCount: number,
 ): Task<Float32Array> {
   const average = new Float32Array(stepCount);
-  yield* forEachIndex(beatFrames.length, 150, index => {
-    const pattern = readPattern(envelope, beatFrames[index], period, stepCount);
-    addScaled(average, pattern, 1 / beatFrames.length);
+  yield* forEachIndex(beats.length, 150, index => {
+    const {frame, period} = beats[index];
+    addScaled(
+      average,
+      readPattern(envelope, frame, period, stepCount),
+      1 / beats.length,
+    );
   });
   return average;
+}
+
+/** The weight of a beat whose pattern has `similarity` to the typical one. */
+export function toWeight(similarity: number): number {
+  return Math.max(MIN_SIMILARITY, similarity) ** 2;
 }

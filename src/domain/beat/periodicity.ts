@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
-import {mapIndexes, type Task} from './task';
-import {addScaled} from './vector';
+import {forEachIndex, mapIndexes, type Task} from './task';
+import {addScaled, interpolateAt} from './vector';
 
 /** One autocorrelation, indexed by lag in frames, per hop of the recording. */
 export type Correlogram = Float32Array[];
@@ -11,8 +11,8 @@ const WINDOW_FRAMES = 512;
 /** Four beats at the slowest tempo. */
 const LAG_COUNT = 360;
 const FFT_SIZE = 2 * WINDOW_FRAMES;
-/** Onset variance of steady noise. Weaker ripple, as in a drone, is no rhythm. */
-const VARIANCE_FLOOR = 0.02;
+/** Onsets that vary little more than those of steady noise are no rhythm. */
+const VARIANCE_FLOOR = 0.05;
 
 function convertToPower(target: Float64Array, spectrum: Float64Array): void {
   for (let bin = 0; bin <= FFT_SIZE / 2; bin += 1) {
@@ -57,15 +57,17 @@ export function computeCorrelogram(envelope: Float32Array): Task<Correlogram> {
   });
 }
 
+/** Averages `correlogram` after undoing each hop's factor in `periodScales`. */
 export function* averageCorrelogram(
   correlogram: Correlogram,
-  startHop: number,
-  endHop: number,
+  periodScales: readonly number[],
 ): Task<Float32Array> {
   const average = new Float32Array(LAG_COUNT);
-  const hopCount = endHop - startHop;
-  yield* mapIndexes(hopCount, 100, offset =>
-    addScaled(average, correlogram[startHop + offset], 1 / hopCount),
-  );
+  yield* forEachIndex(correlogram.length, 20, hop => {
+    const rescaled = average.map((_, lag) =>
+      interpolateAt(correlogram[hop], lag * periodScales[hop]),
+    );
+    addScaled(average, rescaled, 1 / correlogram.length);
+  });
   return average;
 }

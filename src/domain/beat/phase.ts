@@ -1,66 +1,103 @@
-import meanBy from 'lodash/meanBy';
+import mean from 'lodash/mean';
 import range from 'lodash/range';
-import {measureChordChange, type CumulativeChroma} from './chroma';
-import {fitGrid} from './grid';
-import type {Onsets} from './onsets';
+import {measureChordChange} from './chroma';
 import {averagePatterns} from './pattern';
 import {mapIndexes, mapTasks, scaleProgress, type Task} from './task';
-import type {BeatRun} from './types';
-import {findMaxIndex, findPeakOffset, wrapIndex} from './vector';
+import type {AudioFeatures, BeatRun} from './types';
+import {findMaxIndex, findPeakOffset, getWrapped} from './vector';
 
-/** Divisible into both sixteenths and triplets. */
+/** Mean onset strength across one beat. */
+interface Groove {
+  evenBeats: Float32Array;
+  oddBeats: Float32Array;
+  allBeats: Float32Array;
+  drum: Float32Array;
+}
+
 const STEP_COUNT = 48;
+const SIXTEENTH_STEPS = STEP_COUNT / 4;
+const TRIPLET_STEPS = STEP_COUNT / 3;
 /** Weaker peaks, relative to the strongest, are ghost notes. */
 const MIN_PEAK_RATIO = 0.2;
+/** Smaller values are noise, and must not decide between two steps. */
+const DRUM_FLOOR = 0.2;
+const CHORD_CHANGE_FLOOR = 0.001;
 
-function getStep(pattern: Float32Array, step: number): number {
-  return pattern[wrapIndex(step, STEP_COUNT)];
+function* readGroove({onsets}: AudioFeatures, pulse: BeatRun): Task<Groove> {
+  const [evenBeats, oddBeats, allBeats, drum] = yield* mapTasks(
+    [
+      {
+        envelope: onsets.total,
+        beats: pulse.filter((_, index) => index % 2 === 0),
+      },
+      {
+        envelope: onsets.total,
+        beats: pulse.filter((_, index) => index % 2 === 1),
+      },
+      {envelope: onsets.total, beats: pulse},
+      {envelope: onsets.drum, beats: pulse},
+    ],
+    ({envelope, beats}) => averagePatterns(envelope, beats, STEP_COUNT),
+  );
+  return {evenBeats, oddBeats, allBeats, drum};
+}
+
+function listPeakSteps(pattern: Float32Array): number[] {
+  const strongestStep = findMaxIndex(pattern);
+  const minStrength = MIN_PEAK_RATIO * pattern[strongestStep];
+  return range(STEP_COUNT).filter(
+    step =>
+      step === strongestStep ||
+      pattern[step] >
+        Math.max(
+          minStrength,
+          getWrapped(pattern, step - 1),
+          getWrapped(pattern, step + 1),
+        ),
+  );
+}
+
+/** Sums, with equal weights, the signs that `step` is the beat. */
+function scoreStep(groove: Groove, step: number, chordChange: number): number {
+  const {evenBeats, oddBeats, allBeats, drum} = groove;
+  // A snare marks every second beat, while off-beat hi-hats are all alike.
+  const backbeat = Math.max(evenBeats[step], oddBeats[step]);
+  // Short notes lead into a beat more often than they follow it.
+  const pickup =
+    getWrapped(allBeats, step - TRIPLET_STEPS) -
+    getWrapped(allBeats, step + SIXTEENTH_STEPS);
+  return (
+    (allBeats[step] + backbeat + pickup) / Math.max(...allBeats) +
+    Math.log(Math.max(0, drum[step]) + DRUM_FLOOR) +
+    Math.log(chordChange + CHORD_CHANGE_FLOOR)
+  );
 }
 
 /** Shifts `pulse` onto the beat, as opposed to an off-beat. */
 export function* alignToBeat(
-  onsets: Onsets,
-  chroma: CumulativeChroma,
+  features: AudioFeatures,
   pulse: BeatRun,
 ): Task<BeatRun> {
-  const {period} = fitGrid(pulse);
-  const frames = pulse.map(beat => beat.frame);
-  const patternTask = mapTasks(
-    [onsets.low, onsets.mid, onsets.total],
-    envelope => averagePatterns(envelope, frames, period, STEP_COUNT),
-  );
-  const [low, mid, total] = yield* scaleProgress(patternTask, 0, 0.3);
-  const strongestStep = findMaxIndex(total);
-  const maxStrength = total[strongestStep];
-  const peakSteps = range(STEP_COUNT).filter(
-    step =>
-      step === strongestStep ||
-      total[step] >
-        Math.max(
-          getStep(total, step - 1),
-          getStep(total, step + 1),
-          MIN_PEAK_RATIO * maxStrength,
-        ),
-  );
-
+  const groove = yield* scaleProgress(readGroove(features, pulse), 0, 0.3);
+  const peakSteps = listPeakSteps(groove.allBeats);
   const scoreTask = mapTasks(peakSteps, function* (step) {
-    const offset = (step * period) / STEP_COUNT;
-    const changes = yield* mapIndexes(frames.length, 100, index =>
-      measureChordChange(chroma, frames[index] + offset, period / 2),
-    );
-    const accent =
-      total[step] +
-      1.5 * low[step] +
-      1 * mid[step] +
-      0.8 * getStep(total, step - STEP_COUNT / 3);
-    return accent / maxStrength + 0.9 * Math.log(meanBy(changes) + 1e-4);
+    const chordChanges = yield* mapIndexes(pulse.length, 100, index => {
+      const {frame, period} = pulse[index];
+      return measureChordChange(
+        features.chroma,
+        frame + (step / STEP_COUNT) * period,
+        period / 2,
+      );
+    });
+    return scoreStep(groove, step, mean(chordChanges));
   });
-  const step = peakSteps[findMaxIndex(yield* scaleProgress(scoreTask, 0.3, 1))];
-  const peakOffset = findPeakOffset(
-    getStep(total, step - 1),
-    total[step],
-    getStep(total, step + 1),
-  );
-  const offset = ((step + peakOffset) * period) / STEP_COUNT;
-  return pulse.map(({frame, weight}) => ({frame: frame + offset, weight}));
+  const scores = yield* scaleProgress(scoreTask, 0.3, 1);
+  const beatStep = peakSteps[findMaxIndex(scores)];
+  const phase =
+    (beatStep + findPeakOffset(groove.allBeats, beatStep)) / STEP_COUNT;
+  return pulse.map(({frame, period, weight}) => ({
+    frame: frame + phase * period,
+    period,
+    weight,
+  }));
 }

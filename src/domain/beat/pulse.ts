@@ -1,91 +1,174 @@
-import range from 'lodash/range';
-import {readPattern} from './pattern';
+import chunk from 'lodash/chunk';
+import meanBy from 'lodash/meanBy';
+import {readPattern, toWeight} from './pattern';
+import {CORRELOGRAM_HOP_FRAMES} from './periodicity';
 import type {Segment} from './segments';
-import {
-  forEachIndex,
-  mapIndexes,
-  mapTasks,
-  scaleProgress,
-  type Task,
-} from './task';
+import {forEachIndex, mapIndexes, scaleProgress, type Task} from './task';
 import type {BeatRun} from './types';
 import {
   addScaled,
   computeDotProduct,
   findMaxIndex,
   findPeakOffset,
+  getWrapped,
   wrapIndex,
 } from './vector';
-import {findBestPath, splitPath, type TransitionCosts} from './viterbi';
+import {findBestPath, type TransitionCosts} from './viterbi';
 
-/** A kick and a snare: the shortest stretch that sounds like its neighbours. */
-const BEATS_PER_BLOCK = 2;
+/** Two beats: a kick and a snare, the shortest stretch like its neighbours. */
+interface Block {
+  frame: number;
+  period: number;
+  /** The sum of both beats' onset patterns, at unit length. */
+  pattern: Float32Array;
+}
+
+interface AlignedBlock extends Block {
+  /** The fractional rotation, in steps, at which it matches the template. */
+  shift: number;
+  similarity: number;
+}
+
+const STEP_COUNT = 40;
 /** A drummer drifts by about 1% (one step per block); only an edit jumps. */
 const PHASE_COSTS: TransitionCosts = {
-  stepCosts: [0, 1, 4, 9].map(x => x * 0.1),
+  stepCosts: [0, 0.1, 0.4, 0.9],
   jumpCost: 3,
 };
-const MIN_WEIGHT = 0.01;
-
-interface Alignment {
-  /** Per block, the rotation in steps that matches the template. */
-  shifts: number[];
-  /** Per block, the cosine similarity to the template at each rotation. */
-  similarities: Float32Array[];
-}
+/** A sudden move of over a tenth of a beat is a cut. */
+const MAX_DRIFT_STEPS = 4;
+/** About 20 ms: how exactly musicians place a syncopated note. */
+const SYNCOPATION_TOLERANCE_STEPS = 1.5;
+/** One eight is steady enough to sum without alignment. */
+const BLOCKS_PER_EIGHT = 4;
+/** Below this share of the mean similarity, a block is a break, a fill or speech. */
+const RELIABLE_RATIO = 0.5;
 
 function normalize(pattern: Float32Array): Float32Array {
   const norm = Math.sqrt(computeDotProduct(pattern, pattern));
   return norm > 0 ? pattern.map(value => value / norm) : pattern;
 }
 
-function rotate(pattern: Float32Array, shift: number): Float32Array {
-  const rotated = new Float32Array(pattern.length);
-  rotated.set(pattern.subarray(shift));
-  rotated.set(pattern.subarray(0, shift), pattern.length - shift);
-  return rotated;
-}
-
-function correlate(block: Float32Array, template: Float32Array): Float32Array {
-  return block.map((_, shift) =>
-    computeDotProduct(rotate(block, shift), template),
+/** The dot product of `template` with each rotation of `pattern`. */
+function correlate(
+  pattern: Float32Array,
+  template: Float32Array,
+): Float32Array {
+  const repeated = new Float32Array(2 * STEP_COUNT);
+  repeated.set(pattern);
+  repeated.set(pattern, STEP_COUNT);
+  return pattern.map((_, shift) =>
+    computeDotProduct(template, repeated.subarray(shift)),
   );
 }
 
-/** Sums the blocks, each rotated to match the sum so far, so drift adds no blur. */
-function* buildTemplate(blocks: readonly Float32Array[]): Task<Float32Array> {
-  const template = new Float32Array(blocks[0].length);
-  yield* forEachIndex(blocks.length, 8, index => {
-    const phrase = new Float32Array(template.length);
-    blocks.slice(index, index + 4).forEach(block => addScaled(phrase, block));
+function* readBlocks(
+  envelope: Float32Array,
+  {startFrame, endFrame, periods}: Segment,
+): Task<Block[]> {
+  const blocks: Block[] = [];
+  for (let frame = startFrame; frame < endFrame;) {
+    const period =
+      periods[Math.floor((frame - startFrame) / CORRELOGRAM_HOP_FRAMES)];
+    const pattern = readPattern(envelope, frame, period, STEP_COUNT);
+    addScaled(
+      pattern,
+      readPattern(envelope, frame + period, period, STEP_COUNT),
+    );
+    blocks.push({frame, period, pattern: normalize(pattern)});
+    yield (frame - startFrame) / (endFrame - startFrame);
+    frame += 2 * period;
+  }
+  return blocks;
+}
+
+/** Sums the eights, each rotated to match the sum so far, so drift adds no blur. */
+function* buildTemplate(blocks: readonly Block[]): Task<Float32Array> {
+  const template = new Float32Array(STEP_COUNT);
+  const eights = chunk(blocks, BLOCKS_PER_EIGHT);
+  yield* forEachIndex(eights.length, 12, index => {
+    const pattern = new Float32Array(STEP_COUNT);
+    eights[index].forEach(block => addScaled(pattern, block.pattern));
+    const shift = findMaxIndex(correlate(pattern, template));
     addScaled(
       template,
-      rotate(phrase, findMaxIndex(correlate(phrase, template))),
+      pattern.map((_, step) => getWrapped(pattern, step + shift)),
     );
   });
   return normalize(template);
 }
 
 function* alignBlocks(
-  blocks: readonly Float32Array[],
+  blocks: readonly Block[],
   template: Float32Array,
-): Task<Alignment> {
-  const correlationTask = mapIndexes(blocks.length, 8, index =>
-    correlate(blocks[index], template),
+): Task<AlignedBlock[]> {
+  const correlationTask = mapIndexes(blocks.length, 16, index =>
+    correlate(blocks[index].pattern, template),
   );
-  const similarities = yield* scaleProgress(correlationTask, 0, 0.7);
+  const similarities = yield* scaleProgress(correlationTask, 0, 0.6);
   const pathTask = findBestPath(
     blocks.length,
-    template.length,
+    STEP_COUNT,
     index => similarities[index],
     PHASE_COSTS,
   );
-  return {similarities, shifts: yield* scaleProgress(pathTask, 0.7, 1)};
+  const shifts = yield* scaleProgress(pathTask, 0.6, 0.9);
+  const alignmentTask = mapIndexes(blocks.length, 400, index => ({
+    ...blocks[index],
+    shift: shifts[index] + findPeakOffset(similarities[index], shifts[index]),
+    similarity: similarities[index][shifts[index]],
+  }));
+  return yield* scaleProgress(alignmentTask, 0.9, 1);
 }
 
-/** The signed distance from `from` to `to` on a ring of `length` steps. */
-function getRingDistance(from: number, to: number, length: number): number {
-  return wrapIndex(to - from + length / 2, length) - length / 2;
+/**
+ * The signed change of shift, in steps. An accent that moves by exact sixteenths
+ * is syncopation, so only the remainder counts, unless the music had stopped.
+ */
+function getDrift(
+  fromShift: number,
+  toShift: number,
+  followsBreak: boolean,
+): number {
+  const getRemainder = (divisor: number): number =>
+    wrapIndex(toShift - fromShift + divisor / 2, divisor) - divisor / 2;
+  const sixteenthError = getRemainder(STEP_COUNT / 4);
+  return !followsBreak &&
+    Math.abs(sixteenthError) <= SYNCOPATION_TOLERANCE_STEPS
+    ? sixteenthError
+    : getRemainder(STEP_COUNT);
+}
+
+/** Lists the beats of `blocks`. An unreliable block keeps the previous shift. */
+function* splitAtCuts(blocks: readonly AlignedBlock[]): Task<BeatRun[]> {
+  const minSimilarity =
+    RELIABLE_RATIO * meanBy(blocks, block => block.similarity);
+  const runs: BeatRun[] = [[]];
+  let followsBreak = false;
+  let shift =
+    blocks.find(block => block.similarity >= minSimilarity)?.shift ?? 0;
+  yield* forEachIndex(blocks.length, 400, index => {
+    const {frame, period, similarity} = blocks[index];
+    const isReliable = similarity >= minSimilarity;
+    const drift = isReliable
+      ? getDrift(shift, blocks[index].shift, followsBreak)
+      : 0;
+    followsBreak = !isReliable;
+    if (Math.abs(drift) > MAX_DRIFT_STEPS) {
+      runs.push([]);
+    }
+    shift += drift;
+    const beat = {
+      frame: frame + (shift / STEP_COUNT) * period,
+      period,
+      weight: toWeight(similarity),
+    };
+    runs[runs.length - 1].push(beat, {...beat, frame: beat.frame + period});
+  });
+  // A stretch shorter than an eight between cuts is a fill or an ending.
+  return runs.length > 1
+    ? runs.filter(run => run.length >= 2 * BLOCKS_PER_EIGHT)
+    : runs;
 }
 
 /**
@@ -96,55 +179,12 @@ export function* trackPulse(
   envelope: Float32Array,
   segment: Segment,
 ): Task<BeatRun[]> {
-  const {startFrame, endFrame, period} = segment;
-  const stepCount = 2 * Math.round(period / 2);
-  const blockFrames = BEATS_PER_BLOCK * period;
-  const blockCount = Math.max(
-    1,
-    Math.round((endFrame - startFrame) / blockFrames),
-  );
-  const blockTask = mapIndexes(blockCount, 50, index => {
-    const frame = startFrame + index * blockFrames;
-    const block = readPattern(envelope, frame, period, stepCount);
-    addScaled(block, readPattern(envelope, frame + period, period, stepCount));
-    return normalize(block);
-  });
-  const blocks = yield* scaleProgress(blockTask, 0, 0.1);
-  const template = yield* scaleProgress(buildTemplate(blocks), 0.1, 0.5);
-  const {shifts, similarities} = yield* scaleProgress(
+  const blocks = yield* scaleProgress(readBlocks(envelope, segment), 0, 0.15);
+  const template = yield* scaleProgress(buildTemplate(blocks), 0.15, 0.3);
+  const alignedBlocks = yield* scaleProgress(
     alignBlocks(blocks, template),
-    0.5,
+    0.3,
     0.95,
   );
-
-  // Measured modulo half a beat: an accent that moves to the off-beat is
-  // syncopation, not a cut.
-  const getDrift = (from: number, to: number): number =>
-    getRingDistance(from, to, stepCount / 2);
-  const isCut = (from: number, to: number): boolean =>
-    Math.abs(getDrift(from, to)) >= PHASE_COSTS.stepCosts.length;
-
-  const runTask = mapTasks(splitPath(shifts, isCut), function* ({start, end}) {
-    const run: BeatRun = [];
-    let unwrappedShift = shifts[start];
-    yield* forEachIndex(end - start, 200, offset => {
-      const index = start + offset;
-      const [previous, current, next] = [-1, 0, 1].map(
-        step => similarities[index][wrapIndex(shifts[index] + step, stepCount)],
-      );
-      unwrappedShift +=
-        offset > 0 ? getDrift(shifts[index - 1], shifts[index]) : 0;
-      const phase =
-        (unwrappedShift + findPeakOffset(previous, current, next)) / stepCount;
-      for (const beatIndex of range(BEATS_PER_BLOCK)) {
-        run.push({
-          frame:
-            startFrame + index * blockFrames + (beatIndex + phase) * period,
-          weight: Math.max(MIN_WEIGHT, current) ** 2,
-        });
-      }
-    });
-    return run;
-  });
-  return yield* scaleProgress(runTask, 0.95, 1);
+  return yield* scaleProgress(splitAtCuts(alignedBlocks), 0.95, 1);
 }

@@ -1,43 +1,62 @@
-import {getBeatPosition, getStepTimeMs} from '../count/beatMath';
+import round from 'lodash/round';
+import {
+  countBeats,
+  getBeatPosition,
+  getCountNumber,
+  getStepTimeMs,
+} from '../count/beatMath';
 import {createSection} from '../count/section';
 import type {CountSection} from '../count/types';
-import {FRAME_MS, FRAMES_PER_MINUTE} from './constants';
+import {FRAME_MS} from './constants';
+import {getGridFrame} from './grid';
 import type {SteadySpan} from './steadySpans';
 
-/** An onset peaks this long before the attack reaches the window's centre. */
-const ONSET_LEAD_MS = -5;
-/** A whole-number BPM is preferred if it moves no beat further than this. */
+const MINUTE_MS = 60_000;
+/** Smoothing delays the peak of an onset by about half a frame. */
+const ONSET_DELAY_MS = 5;
+/** Produced music has a whole BPM; it is used if it moves no beat further than this. */
 const WHOLE_BPM_TOLERANCE_MS = 5;
-/** Two grids' beats that are this close are heard as the same beat. */
+/** Beats this close are heard as one. */
 const SAME_BEAT_MS = 80;
 
-interface TimedSection {
+interface BoundedSection {
   section: CountSection;
   /** Time of the beat after the section's last. */
   endMs: number;
 }
 
-function createTimedSection({
+/** The same grid and counts, starting `beatCount` beats later. */
+function skipBeats(section: CountSection, beatCount: number): CountSection {
+  const firstCount = getCountNumber(section, beatCount);
+  return createSection({
+    startMs: getStepTimeMs(section, beatCount),
+    bpm: section.bpm,
+    beatsPerCount: section.beatsPerCount,
+    ...(firstCount > 1 && {firstCount}),
+  });
+}
+
+/** Rounds the tempo about the span's centre, which halves the error at its ends. */
+function roundSpan({
   grid,
   beatCount,
   beatsPerCount,
   firstCount,
-}: SteadySpan): TimedSection {
-  const exactBpm = FRAMES_PER_MINUTE / grid.period;
-  const getStartShiftMs = (candidateBpm: number): number =>
-    ((beatCount - 1) / 2) * (60_000 / exactBpm - 60_000 / candidateBpm);
-  const bpm =
-    Math.abs(getStartShiftMs(Math.round(exactBpm))) <= WHOLE_BPM_TOLERANCE_MS
-      ? Math.round(exactBpm)
-      : Math.round(exactBpm * 100) / 100;
-  const startMs = Math.max(
-    0,
-    Math.round(
-      grid.firstFrame * FRAME_MS + ONSET_LEAD_MS + getStartShiftMs(bpm),
-    ),
+}: SteadySpan): BoundedSection {
+  const centerIndex = (beatCount - 1) / 2;
+  const centerMs = getGridFrame(grid, centerIndex) * FRAME_MS - ONSET_DELAY_MS;
+  const getStartMs = (bpm: number): number =>
+    centerMs - (centerIndex * MINUTE_MS) / bpm;
+  const exactBpm = MINUTE_MS / (grid.period * FRAME_MS);
+  const wholeBpmErrorMs = Math.abs(
+    getStartMs(round(exactBpm)) - getStartMs(exactBpm),
+  );
+  const bpm = round(
+    exactBpm,
+    wholeBpmErrorMs <= WHOLE_BPM_TOLERANCE_MS ? 0 : 2,
   );
   const section = createSection({
-    startMs,
+    startMs: round(getStartMs(bpm)),
     bpm,
     beatsPerCount,
     ...(firstCount > 1 && {firstCount}),
@@ -52,46 +71,66 @@ function createRest(
   return createSection({kind: 'rest', startMs, bpm, beatsPerCount});
 }
 
-/** Starts `section` on its first 1 if only a pickup precedes it: the lead-in counts that. */
-function skipPickup(section: CountSection): CountSection {
-  const {firstCount = 1, ...fields} = section;
-  const pickupBeats = section.beatsPerCount - firstCount + 1;
-  return pickupBeats <= section.beatsPerCount / 2
-    ? {...fields, startMs: getStepTimeMs(section, pickupBeats)}
-    : section;
+/** A pickup of up to "5, 6, 7, 8" stays in the rest, where the lead-in counts it. */
+function startAfterRest(
+  {section, endMs}: BoundedSection,
+  restStartMs: number,
+): CountSection[] {
+  const pickupBeats = section.beatsPerCount - getCountNumber(section, 0) + 1;
+  const isPickup =
+    pickupBeats <= section.beatsPerCount / 2 &&
+    pickupBeats < countBeats(section, endMs);
+  return [
+    createRest(section, restStartMs),
+    isPickup ? skipBeats(section, pickupBeats) : section,
+  ];
 }
 
+function startRecording({section, endMs}: BoundedSection): CountSection[] {
+  if (section.startMs < -FRAME_MS) {
+    return startRecording({section: skipBeats(section, 1), endMs});
+  }
+  return section.startMs > FRAME_MS
+    ? startAfterRest({section, endMs}, 0)
+    : [{...section, startMs: 0}];
+}
+
+function followSection(
+  {section, endMs}: BoundedSection,
+  previousEndMs: number,
+): CountSection[] {
+  if (getBeatPosition(section, previousEndMs) < -1) {
+    return startAfterRest({section, endMs}, previousEndMs);
+  }
+  const gapMs = section.startMs - previousEndMs;
+  if (gapMs <= 0 || gapMs > SAME_BEAT_MS) {
+    return [section];
+  }
+  // Closes the gap, in which the previous grid would count the same beat again.
+  const stretchedBpm =
+    (countBeats(section, endMs) * MINUTE_MS) / (endMs - previousEndMs);
+  const bpm = gapMs > FRAME_MS ? round(stretchedBpm, 2) : section.bpm;
+  return [{...section, startMs: previousEndMs, bpm}];
+}
+
+/** Converts at least one span to sections, with rests around the music. */
 export function buildSections(
   spans: readonly SteadySpan[],
   durationMs: number,
 ): CountSection[] {
   const sections: CountSection[] = [];
-  let previous: TimedSection | undefined;
-  for (const {section, endMs} of spans.map(createTimedSection)) {
-    if (previous === undefined) {
-      const opening = skipPickup(section);
-      sections.push(
-        ...(opening.startMs > 0 ? [createRest(section, 0)] : []),
-        opening,
-      );
-    } else if (getBeatPosition(section, previous.endMs) < -1) {
-      sections.push(createRest(section, previous.endMs), skipPickup(section));
-    } else if (section.startMs - previous.endMs < SAME_BEAT_MS) {
-      sections.push({
-        ...section,
-        startMs: Math.min(section.startMs, previous.endMs),
-      });
-    } else {
-      sections.push(section);
-    }
+  let endMs = 0;
+  for (const bounded of spans.map(roundSpan)) {
+    sections.push(
+      ...(sections.length === 0
+        ? startRecording(bounded)
+        : followSection(bounded, endMs)),
+    );
     const added = sections[sections.length - 1];
-    previous = {
-      section: added,
-      endMs: getStepTimeMs(added, Math.round(getBeatPosition(added, endMs))),
-    };
+    endMs = getStepTimeMs(added, countBeats(added, bounded.endMs));
   }
-  if (previous !== undefined && durationMs - previous.endMs > SAME_BEAT_MS) {
-    sections.push(createRest(previous.section, previous.endMs));
+  if (durationMs - endMs > SAME_BEAT_MS) {
+    sections.push(createRest(sections[sections.length - 1], endMs));
   }
   return sections;
 }

@@ -1,129 +1,174 @@
-import {FRAMES_PER_SECOND} from './constants';
+import mean from 'lodash/mean';
+import sortBy from 'lodash/sortBy';
+import {estimateChanceSalience, isAboveChance} from './chance';
 import {
   averageCorrelogram,
   CORRELOGRAM_HOP_FRAMES,
   type Correlogram,
 } from './periodicity';
-import {mapTasks, scaleProgress, type Task} from './task';
+import {mapIndexes, mapTasks, scaleProgress, type Task} from './task';
 import {choosePeriod, measureSalience, PERIODS} from './tempo';
-import {
-  findBestPath,
-  splitPath,
-  type IndexRange,
-  type TransitionCosts,
-} from './viterbi';
+import type {AudioFeatures} from './types';
+import {interpolateAt} from './vector';
+import {findBestPath, type TransitionCosts} from './viterbi';
 
-/** A stretch of roughly one tempo. Its ends are accurate to a few seconds. */
+/** A stretch with no abrupt change of tempo. Its ends are accurate to a few seconds. */
 export interface Segment {
   startFrame: number;
   endFrame: number;
-  period: number;
+  /** The beat period in each correlogram hop of the segment. */
+  periods: number[];
 }
 
-interface Candidate extends IndexRange {
+/** Consecutive correlogram hops. */
+interface HopRange {
+  startHop: number;
+  /** Per hop, the local period relative to the range's mean period. */
+  periodScales: number[];
+}
+
+interface TempoRange extends HopRange {
   correlations: Float32Array;
   period: number;
-  salience: number;
 }
 
-const REST_STATE = PERIODS.length;
-/** The salience that speech and noise reach by chance over a long stretch. */
-const CHANCE_SALIENCE = 0.06;
-/** Chance salience rises by this over the square root of a duration in seconds. */
-const CHANCE_SPREAD = 0.35;
-const TEMPO_COSTS: TransitionCosts = {stepCosts: [0, 0.04], jumpCost: 0.5};
-/** A tempo continues while it keeps this share of the best tempo's salience. */
-const CONTINUATION_RATIO = 0.6;
+/** The states are `PERIODS`, then "no beat" between two unreachable states. */
+const NO_BEAT_STATE = PERIODS.length + 1;
+/** In salience per hop. Drift is cheap; a jump takes a few seconds of evidence. */
+const TEMPO_COSTS: TransitionCosts = {stepCosts: [0, 0.04], jumpCost: 0.4};
+/** A tempo continues while it fits at least this well, relative to the best. */
+const CONTINUATION_RATIO = 0.65;
 
-function* createCandidate(
+function getEndHop({startHop, periodScales}: HopRange): number {
+  return startHop + periodScales.length;
+}
+
+function findTempoPath(
   correlogram: Correlogram,
-  {start, end}: IndexRange,
-): Task<Candidate | null> {
-  const correlations = yield* averageCorrelogram(correlogram, start, end);
-  const period = choosePeriod(correlations);
-  if (period === undefined) {
-    return null;
-  }
-  const salience = measureSalience(correlations, period);
-  return {start, end, correlations, period, salience};
-}
-
-function isAboveChance({start, end, correlations}: Candidate): boolean {
-  const seconds = ((end - start) * CORRELOGRAM_HOP_FRAMES) / FRAMES_PER_SECOND;
-  const threshold = CHANCE_SALIENCE + CHANCE_SPREAD / Math.sqrt(seconds);
-  return PERIODS.some(
-    period => measureSalience(correlations, period) > threshold,
+  chanceSaliences: readonly number[],
+): Task<number[]> {
+  const getSaliences = (hop: number): number[] =>
+    PERIODS.map(period => measureSalience(correlogram[hop], period)).concat(
+      -Infinity,
+      chanceSaliences[hop],
+      -Infinity,
+    );
+  return findBestPath(
+    correlogram.length,
+    NO_BEAT_STATE + 2,
+    getSaliences,
+    TEMPO_COSTS,
   );
 }
 
-/** True for a half-time verse or a cross-rhythm, where only the feel changes. */
-function isSameTempo(first: Candidate, second: Candidate): boolean {
-  const [shorter, longer] =
-    first.end - first.start < second.end - second.start
-      ? [first, second]
-      : [second, first];
-  return (
-    measureSalience(shorter.correlations, longer.period) >
-    CONTINUATION_RATIO * shorter.salience
-  );
-}
-
-function mergeCandidates(candidates: readonly Candidate[]): IndexRange[] {
-  const ranges: IndexRange[] = [];
-  candidates.forEach((candidate, index) => {
-    const previous: Candidate | undefined = candidates[index - 1];
-    if (previous?.end === candidate.start && isSameTempo(previous, candidate)) {
-      ranges[ranges.length - 1].end = candidate.end;
-    } else {
-      ranges.push({start: candidate.start, end: candidate.end});
+function splitAtJumps(path: readonly number[]): HopRange[] {
+  const ranges: HopRange[] = [];
+  let startHop = 0;
+  for (let hop = 1; hop <= path.length; hop += 1) {
+    if (hop < path.length && Math.abs(path[hop] - path[hop - 1]) <= 1) {
+      continue;
     }
-  });
+    if (path[startHop] !== NO_BEAT_STATE) {
+      const periods = path.slice(startHop, hop).map(state => PERIODS[state]);
+      const meanPeriod = mean(periods);
+      ranges.push({
+        startHop,
+        periodScales: periods.map(period => period / meanPeriod),
+      });
+    }
+    startHop = hop;
+  }
   return ranges;
 }
 
-function* createCandidates(
+/** Chooses the counted tempo of each range, dropping those that have none. */
+function* chooseTempos(
   correlogram: Correlogram,
-  ranges: readonly IndexRange[],
-): Task<Candidate[]> {
-  const candidates = yield* mapTasks(ranges, range =>
-    createCandidate(correlogram, range),
+  ranges: readonly HopRange[],
+): Task<TempoRange[]> {
+  const tempoRanges = yield* mapTasks(ranges, function* (range) {
+    const hops = correlogram.slice(range.startHop, getEndHop(range));
+    const correlations = yield* averageCorrelogram(hops, range.periodScales);
+    const period = choosePeriod(correlations);
+    return period === undefined ? [] : [{...range, correlations, period}];
+  });
+  return tempoRanges.flat();
+}
+
+/** True for a half-time verse or a cross-rhythm, where only the feel changes. */
+function isSameTempo(first: TempoRange, second: TempoRange): boolean {
+  const [shorter, longer] = sortBy(
+    [first, second],
+    range => range.periodScales.length,
   );
-  return candidates.filter(candidate => candidate !== null);
+  // The half beat tells a real change of 4:3 from a dotted rhythm.
+  const measureFit = (period: number): number =>
+    measureSalience(shorter.correlations, period) +
+    interpolateAt(shorter.correlations, period / 2) / 3;
+  return (
+    measureFit(longer.period) > CONTINUATION_RATIO * measureFit(shorter.period)
+  );
+}
+
+function mergeSameTempos(ranges: readonly TempoRange[]): HopRange[] {
+  const mergedRanges: HopRange[] = [];
+  ranges.forEach((range, index) => {
+    const previous = ranges[index - 1];
+    if (
+      index > 0 &&
+      getEndHop(previous) === range.startHop &&
+      isSameTempo(previous, range)
+    ) {
+      mergedRanges[mergedRanges.length - 1].periodScales.push(
+        ...range.periodScales,
+      );
+    } else {
+      mergedRanges.push({
+        startHop: range.startHop,
+        periodScales: [...range.periodScales],
+      });
+    }
+  });
+  return mergedRanges;
 }
 
 /** Splits a recording by tempo, leaving out the stretches with no beat. */
 export function* findSegments(
+  features: AudioFeatures,
   correlogram: Correlogram,
-  frameCount: number,
 ): Task<Segment[]> {
-  const getSaliences = (hop: number): number[] => [
-    ...PERIODS.map(period => measureSalience(correlogram[hop], period)),
-    CHANCE_SALIENCE,
-  ];
-  const pathTask = findBestPath(
-    correlogram.length,
-    REST_STATE + 1,
-    getSaliences,
-    TEMPO_COSTS,
+  const chanceTask = mapIndexes(correlogram.length, 16, hop =>
+    estimateChanceSalience(features, hop),
   );
-  const path = yield* scaleProgress(pathTask, 0, 0.8);
-  const ranges = splitPath(
-    path,
-    (previous, state) => Math.abs(state - previous) > 1,
-  ).filter(({start}) => path[start] !== REST_STATE);
-  const candidates = yield* scaleProgress(
-    createCandidates(correlogram, ranges),
+  const chanceSaliences = yield* scaleProgress(chanceTask, 0, 0.1);
+  const path = yield* scaleProgress(
+    findTempoPath(correlogram, chanceSaliences),
+    0.1,
+    0.6,
+  );
+  const ranges = yield* scaleProgress(
+    chooseTempos(correlogram, splitAtJumps(path)),
+    0.6,
     0.8,
-    0.9,
   );
-  const merged = yield* scaleProgress(
-    createCandidates(correlogram, mergeCandidates(candidates)),
-    0.9,
+  const mergedRanges = yield* scaleProgress(
+    chooseTempos(correlogram, mergeSameTempos(ranges)),
+    0.8,
     1,
   );
-  return merged.filter(isAboveChance).map(({start, end, period}) => ({
-    startFrame: start * CORRELOGRAM_HOP_FRAMES,
-    endFrame: Math.min(frameCount, end * CORRELOGRAM_HOP_FRAMES),
-    period,
-  }));
+  return mergedRanges
+    .filter(range =>
+      isAboveChance(
+        measureSalience(range.correlations, range.period),
+        chanceSaliences.slice(range.startHop, getEndHop(range)),
+      ),
+    )
+    .map(range => ({
+      startFrame: range.startHop * CORRELOGRAM_HOP_FRAMES,
+      endFrame: Math.min(
+        features.onsets.total.length,
+        getEndHop(range) * CORRELOGRAM_HOP_FRAMES,
+      ),
+      periods: range.periodScales.map(scale => scale * range.period),
+    }));
 }

@@ -1,10 +1,10 @@
+import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
-import {FRAME_MS} from './constants';
-import {fitGrid, getGridFrame, type Grid} from './grid';
+import {fitGrid, getGridFrame, MAX_DEVIATION_FRAMES, type Grid} from './grid';
 import type {Meter} from './meter';
 import {mapIndexes, scaleProgress, type Task} from './task';
 import type {BeatRun} from './types';
-import {findMaxIndex, wrapIndex} from './vector';
+import {wrapIndex} from './vector';
 
 /** Consecutive beats that one constant tempo fits. */
 export interface SteadySpan {
@@ -14,8 +14,7 @@ export interface SteadySpan {
   firstCount: number;
 }
 
-/** A count further than this from the music, for a whole eight, feels off. */
-const MAX_DEVIATION_FRAMES = 30 / FRAME_MS;
+/** Deviation is averaged over an eight, so one pushed beat causes no split. */
 const DEVIATION_BEATS = 8;
 
 function computeResiduals(beats: BeatRun): number[] {
@@ -25,9 +24,15 @@ function computeResiduals(beats: BeatRun): number[] {
 
 function isSteady(beats: BeatRun): boolean {
   const residuals = computeResiduals(beats);
+  // An unreliable beat counts for less, so a vague passage causes no split.
+  const meanWeight = meanBy(beats, beat => beat.weight);
+  const deviations = residuals.map(
+    (residual, index) =>
+      residual * Math.min(1, beats[index].weight / meanWeight),
+  );
   let windowSum = 0;
-  return residuals.every((residual, index) => {
-    windowSum += residual - (residuals[index - DEVIATION_BEATS] ?? 0);
+  return deviations.every((deviation, index) => {
+    windowSum += deviation - (deviations[index - DEVIATION_BEATS] ?? 0);
     return Math.abs(windowSum / DEVIATION_BEATS) <= MAX_DEVIATION_FRAMES;
   });
 }
@@ -45,26 +50,25 @@ export function* fitSteadySpans(
   meter: Meter,
 ): Task<SteadySpan[]> {
   const {beatsPerCount, firstOneIndex} = meter;
-  const splitIndexes = range(
-    firstOneIndex,
-    run.length - 3,
-    beatsPerCount,
-  ).filter(index => index >= 4);
+  const splitIndexes = range(firstOneIndex, run.length, beatsPerCount).filter(
+    index => Math.min(index, run.length - index) >= beatsPerCount,
+  );
+  yield 0;
   if (splitIndexes.length === 0 || isSteady(run)) {
     const firstCount = wrapIndex(-firstOneIndex, beatsPerCount) + 1;
     return [
       {grid: fitGrid(run), beatCount: run.length, beatsPerCount, firstCount},
     ];
   }
-  const scoreTask = mapIndexes(
+  const errorTask = mapIndexes(
     splitIndexes.length,
     1,
     index =>
-      -measureSquaredError(run.slice(0, splitIndexes[index])) -
+      measureSquaredError(run.slice(0, splitIndexes[index])) +
       measureSquaredError(run.slice(splitIndexes[index])),
   );
-  const splitIndex =
-    splitIndexes[findMaxIndex(yield* scaleProgress(scoreTask, 0, 0.5))];
+  const errors = yield* scaleProgress(errorTask, 0, 0.5);
+  const splitIndex = splitIndexes[errors.indexOf(Math.min(...errors))];
   const head = fitSteadySpans(run.slice(0, splitIndex), meter);
   const tail = fitSteadySpans(run.slice(splitIndex), {
     beatsPerCount,

@@ -5,7 +5,7 @@ import {findPeakOffset, interpolateAt} from './vector';
 
 /** Dancers count a slower or faster pulse at double or half its rate. */
 const MIN_COUNTED_BPM = 58;
-const MAX_COUNTED_BPM = 204;
+const MAX_COUNTED_BPM = 192;
 /** Moves the lag of four beats by one frame. */
 const PERIOD_STEP = 0.25;
 /** The candidate beat periods, in frames. */
@@ -15,11 +15,13 @@ export const PERIODS = range(
 ).map(step => step * PERIOD_STEP);
 
 /** Above the usual 120 BPM, because salience alone favours slow tempos. */
-const PREFERRED_BPM = 145;
+const PREFERRED_BPM = 150;
 /** Cost of a tempo one octave from `PREFERRED_BPM`, in relative salience. */
 const OCTAVE_COST = 0.33;
 /** A beat is subdivided; the fastest pulse in the music is not. */
 const SUBDIVISION_WEIGHT = 0.22;
+/** Dancers count a waltz in threes, not in pairs of beats. */
+const HEMIOLA_COST = 0.2;
 
 /** How strongly the rhythm repeats after a beat, two beats and a bar. */
 export function measureSalience(
@@ -35,6 +37,16 @@ export function measureSalience(
   return (beat + twoBeats + bar) / 3;
 }
 
+/** True if `period` spans two beats of a fast waltz, against its bar lines. */
+function isHemiola(correlations: Float32Array, period: number): boolean {
+  const getCorrelation = (beatCount: number): number =>
+    interpolateAt(correlations, beatCount * period);
+  return (
+    Math.min(...[1.5, 3].map(getCorrelation)) >
+    Math.max(...[1, 2, 4].map(getCorrelation))
+  );
+}
+
 /** Chooses the metrical level that dancers count, and returns its period. */
 export function choosePeriod(correlations: Float32Array): number | undefined {
   const saliences = PERIODS.map(period =>
@@ -44,14 +56,11 @@ export function choosePeriod(correlations: Float32Array): number | undefined {
   const maxCorrelation = Math.max(
     ...correlations.subarray(Math.floor(PERIODS[0])),
   );
-  const peakPeriods = PERIODS.flatMap((period, index) => {
-    const previous = saliences[index - 1];
-    const current = saliences[index];
-    const next = saliences[index + 1];
-    return current > previous && current >= next
-      ? [period + PERIOD_STEP * findPeakOffset(previous, current, next)]
-      : [];
-  });
+  const peakPeriods = PERIODS.flatMap((period, index) =>
+    saliences[index] > Math.max(0, saliences[index - 1], saliences[index + 1])
+      ? [period + PERIOD_STEP * findPeakOffset(saliences, index)]
+      : [],
+  );
   return maxBy(peakPeriods, period => {
     const octaves = Math.log2(FRAMES_PER_MINUTE / period / PREFERRED_BPM);
     const subdivision =
@@ -59,7 +68,8 @@ export function choosePeriod(correlations: Float32Array): number | undefined {
     return (
       measureSalience(correlations, period) / maxSalience +
       SUBDIVISION_WEIGHT * subdivision -
-      OCTAVE_COST * octaves ** 2
+      OCTAVE_COST * octaves ** 2 -
+      (isHemiola(correlations, period) ? HEMIOLA_COST : 0)
     );
   });
 }

@@ -48,18 +48,20 @@ export function interpolateAt(values: Vector, position: number): number {
   return value + (values[index + 1] - value) * (position - index);
 }
 
-/** Offset, within ±1, of the peak of the parabola through three samples. */
-export function findPeakOffset(
-  previous: number,
-  current: number,
-  next: number,
-): number {
-  const curvature = previous - 2 * current + next;
-  const offset = curvature < 0 ? (previous - next) / (2 * curvature) : 0;
-  return Math.max(-1, Math.min(1, offset));
-}
-
 /** The non-negative remainder of `index` divided by `length`. */
 export function wrapIndex(index: number, length: number): number {
   return ((index % length) + length) % length;
+}
+
+export function getWrapped(values: Vector, index: number): number {
+  return values[wrapIndex(index, values.length)];
+}
+
+/** Offset, within ±1, of the peak of the parabola through `index` and its neighbours. */
+export function findPeakOffset(values: Vector, index: number): number {
+  const previous = getWrapped(values, index - 1);
+  const next = getWrapped(values, index + 1);
+  const curvature = previous - 2 * values[index] + next;
+  const offset = curvature < 0 ? (previous - next) / (2 * curvature) : 0;
+  return Math.max(-1, Math.min(1, offset));
 }

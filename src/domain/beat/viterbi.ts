@@ -1,18 +1,14 @@
 import {forEachIndex, type Task} from './task';
 import {findMaxIndex, type Vector} from './vector';
 
-/** Includes `start` and excludes `end`. */
-export interface IndexRange {
-  start: number;
-  end: number;
-}
-
 export interface TransitionCosts {
   /** Cost of moving between nearby states, indexed by their distance. */
   stepCosts: readonly number[];
   /** Cost of moving between any two states. */
   jumpCost: number;
 }
+
+const STATES_PER_CHUNK = 1000;
 
 function advanceScores(
   scores: Float32Array,
@@ -53,7 +49,8 @@ export function* findBestPath(
 ): Task<number[]> {
   const predecessorsByStep: Uint16Array[] = [];
   let scores: Float32Array = new Float32Array(stateCount);
-  yield* forEachIndex(stepCount, 3, stepIndex => {
+  const chunkSize = Math.ceil(STATES_PER_CHUNK / stateCount);
+  yield* forEachIndex(stepCount, chunkSize, stepIndex => {
     const predecessors = new Uint16Array(stateCount);
     scores = advanceScores(
       scores,
@@ -70,18 +67,4 @@ export function* findBestPath(
     state = predecessors[state];
   }
   return path.reverse();
-}
-
-export function splitPath(
-  path: readonly number[],
-  isJump: (previousState: number, state: number) => boolean,
-): IndexRange[] {
-  const ranges: IndexRange[] = [];
-  path.forEach((state, index) => {
-    if (index === 0 || isJump(path[index - 1], state)) {
-      ranges.push({start: index, end: index});
-    }
-    ranges[ranges.length - 1].end += 1;
-  });
-  return ranges;
 }

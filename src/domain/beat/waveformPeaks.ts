@@ -1,4 +1,8 @@
-import {ANALYSIS_SAMPLE_RATE, PEAKS_PER_SECOND} from './constants';
+import {
+  ANALYSIS_SAMPLE_RATE,
+  FRAMES_PER_SECOND,
+  PEAKS_PER_SECOND,
+} from './constants';
 import {mapIndexes, scaleProgress, type Task} from './task';
 
 const SAMPLES_PER_PEAK = ANALYSIS_SAMPLE_RATE / PEAKS_PER_SECOND;
@@ -43,6 +47,19 @@ export function* measureAmplitudes(samples: Float32Array): Task<Amplitudes> {
     return value;
   });
   return {values, maximum};
+}
+
+export function sliceAmplitudes(
+  amplitudes: readonly number[],
+  startFrame: number,
+  frameCount: number,
+): number[] {
+  const toIndex = (frame: number): number =>
+    Math.max(0, Math.round((frame * PEAKS_PER_SECOND) / FRAMES_PER_SECOND));
+  return amplitudes.slice(
+    toIndex(startFrame),
+    toIndex(startFrame + frameCount),
+  );
 }
 
 /**
