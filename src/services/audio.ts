@@ -21,7 +21,10 @@ export interface AudioService {
    * allows recording while any holder has asked for `record`.
    */
   acquireSession(mode: AudioSessionMode): () => void;
-  /** Schedules `tone` on the audio clock and returns its cancel function. */
+  /**
+   * Schedules `tone` to leave the phone in `delayMs`, and returns its cancel
+   * function. The caller must hold the session.
+   */
   playTone(tone: Tone, delayMs?: number): () => void;
   /** Reports a phone call or an alarm. Returns the unsubscribe function. */
   subscribeToInterruption(listener: () => void): () => void;

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import {AudioContext} from 'react-native-audio-api';
 import type {AudioService} from './audio';
 
@@ -5,20 +6,20 @@ import type {AudioService} from './audio';
 const SILENT_GAIN = 0.001;
 
 interface TonePlayer extends Pick<AudioService, 'playTone'> {
-  /** Releases the audio output until the next tone. */
+  /** Starts the audio clock, whose start-up would delay the first tones. */
+  resumeOutput(): Promise<void>;
   suspendOutput(): Promise<void>;
 }
 
-export function createTonePlayer(): TonePlayer {
-  let context: AudioContext | undefined;
+export function createTonePlayer(getOutputLatencyMs: () => number): TonePlayer {
+  const getContext = once(() => new AudioContext());
 
   return {
     playTone({frequencyHz, durationMs, volume}, delayMs = 0) {
-      context ??= new AudioContext();
-      if (context.state === 'suspended') {
-        context.resume();
-      }
-      const startSeconds = context.currentTime + delayMs / 1000;
+      const context = getContext();
+      const startSeconds =
+        context.currentTime +
+        Math.max(0, delayMs - getOutputLatencyMs()) / 1000;
       const endSeconds = startSeconds + durationMs / 1000;
       const envelope = context.createGain();
       envelope.gain.setValueAtTime(volume, startSeconds);
@@ -31,8 +32,7 @@ export function createTonePlayer(): TonePlayer {
       oscillator.stop(endSeconds);
       return () => envelope.disconnect();
     },
-    async suspendOutput() {
-      await context?.suspend();
-    },
+    resumeOutput: () => getContext().resume(),
+    suspendOutput: () => getContext().suspend(),
   };
 }

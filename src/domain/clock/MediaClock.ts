@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {
   applyReading,
   getMediaPositionMs,
@@ -11,12 +12,18 @@ import {
 import {PositionPoller} from './PositionPoller';
 import type {PlayerHandle} from './types';
 
+/** A longer wait was buffering, which the next start is unlikely to repeat. */
+const MAX_START_LATENCY_MS = 150;
+
 /** Keeps the clock model in step with a player, or runs it free. */
 export class MediaClock {
   state: ClockState = INITIAL_CLOCK;
   isFreeRunning = false;
   /** Increments whenever earlier predictions of the position become invalid. */
   revision = 0;
+  /** How long the player last took to move after `start`. */
+  startLatencyMs = 0;
+  private startRevision = -1;
   private player: PlayerHandle | null = null;
   private readonly poller = new PositionPoller(reading =>
     this.addReading(reading),
@@ -28,6 +35,7 @@ export class MediaClock {
   setPlayer(player: PlayerHandle | null): void {
     if (player !== this.player) {
       this.player = player;
+      this.startLatencyMs = 0;
       this.seekTo(getMediaPositionMs(this.state, Date.now()));
     }
   }
@@ -40,7 +48,8 @@ export class MediaClock {
   }
 
   start(): void {
-    this.restartFrom(updateClock(this.state, {phase: 'waiting'}, Date.now()));
+    this.waitForPlayer();
+    this.startRevision = this.revision;
   }
 
   /** The player stops later than the clock, so it is moved back as well. */
@@ -73,7 +82,7 @@ export class MediaClock {
 
   setBuffering(isBuffering: boolean): void {
     if (isBuffering && this.state.phase === 'running') {
-      this.start();
+      this.waitForPlayer();
     } else {
       this.restartPolling();
     }
@@ -83,10 +92,26 @@ export class MediaClock {
     const previousState = this.state;
     this.state = applyReading(previousState, reading);
     if (this.state.phase !== previousState.phase) {
+      this.measureStartLatency(previousState, reading);
       this.restartPolling();
     }
     if (this.state !== previousState) {
       this.onChange();
+    }
+  }
+
+  private waitForPlayer(): void {
+    this.restartFrom(updateClock(this.state, {phase: 'waiting'}, Date.now()));
+  }
+
+  private measureStartLatency(
+    {anchorTimeMs, anchorPositionMs, rate}: ClockState,
+    {timeMs, positionMs}: Reading,
+  ): void {
+    if (this.revision === this.startRevision) {
+      const latencyMs =
+        timeMs - anchorTimeMs - (positionMs - anchorPositionMs) / rate;
+      this.startLatencyMs = clamp(latencyMs, 0, MAX_START_LATENCY_MS);
     }
   }
 

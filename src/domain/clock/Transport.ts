@@ -1,4 +1,5 @@
 import {getHeardPositionMs, getMediaPositionMs} from './clockModel';
+import {CountInTimer} from './CountInTimer';
 import {MediaClock} from './MediaClock';
 import {PAGE_LINK_DURATION_MS} from './sources';
 import {
@@ -16,16 +17,11 @@ import type {
   PlaybackState,
   PlayerHandle,
   TimeRange,
+  TransportCallbacks,
 } from './types';
 
-export interface TransportCallbacks {
-  /** Called before play and between laps. Null starts without a count-in. */
-  getCountIn?(positionMs: number): CountIn | null;
-  /** Called at the end of each lap, before the next one starts. */
-  onLap?(): void;
-  /** Called after playback has stopped at the end of the range. */
-  onEnd?(): void;
-}
+/** An end event this soon after a lap belongs to the lap before. */
+const STALE_END_WINDOW_MS = 500;
 
 /** Play, pause, seek, loop and count-in, on top of one `MediaClock`. */
 export class Transport {
@@ -37,7 +33,7 @@ export class Transport {
     status: 'loading',
     error: null,
   };
-  countIn: ActiveCountIn | null = null;
+
   callbacks: TransportCallbacks = {};
   readonly clock = new MediaClock(() => {
     this.scheduleBoundary();
@@ -45,8 +41,13 @@ export class Transport {
   });
   private trim = UNBOUNDED_RANGE;
   private boundaryTimer?: ReturnType<typeof setTimeout>;
-  private countInTimer?: ReturnType<typeof setTimeout>;
+  private lapTimeMs = -Infinity;
+  private readonly countInTimer = new CountInTimer(() => this.clock.start());
   private readonly listeners = new Set<() => void>();
+
+  get countIn(): ActiveCountIn | null {
+    return this.countInTimer.activeCountIn;
+  }
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -87,8 +88,8 @@ export class Transport {
     if (this.state.loop && !isInRange(this.state.loop, targetMs)) {
       this.setLoop(null);
     }
-    const wasCountingIn = this.countIn && this.clock.state.phase === 'paused';
-    this.cancelCountIn();
+    const wasCountingIn = this.countInTimer.isPending;
+    this.countInTimer.cancel();
     this.clock.seekTo(targetMs);
     if (wasCountingIn) {
       this.startPlayback();
@@ -99,6 +100,9 @@ export class Transport {
     if (rate !== this.state.rate) {
       this.updateState({rate});
       this.clock.setRate(rate);
+      if (this.countInTimer.isPending) {
+        this.startPlayback();
+      }
     }
   };
 
@@ -164,14 +168,11 @@ export class Transport {
     }
   }
 
-  /** Ignores an end event that arrives after the next lap has started. */
   handleMediaEnd(): void {
-    const {phase, anchorPositionMs} = this.clock.state;
-    if (
-      phase !== 'paused' &&
-      anchorPositionMs > this.getActiveRange().startMs
-    ) {
-      this.handleBoundary(Date.now());
+    const nowMs = Date.now();
+    const isStale = nowMs - this.lapTimeMs < STALE_END_WINDOW_MS;
+    if (this.clock.state.phase !== 'paused' && !isStale) {
+      this.handleBoundary(nowMs);
     }
   }
 
@@ -182,6 +183,7 @@ export class Transport {
   }
 
   private startPlayback(): void {
+    this.countInTimer.cancel();
     const positionMs = this.getPositionMs();
     const countIn = this.callbacks.getCountIn?.(positionMs);
     if (!countIn) {
@@ -192,29 +194,19 @@ export class Transport {
     if (startMs !== positionMs) {
       this.clock.seekTo(startMs);
     }
-    this.startCountIn(countIn, startMs);
+    this.startCountIn(countIn);
   }
 
-  /** `startMs` is after `countIn.startMs` when the range begins in mid-beat. */
-  private startCountIn(countIn: CountIn, startMs: number): void {
-    const {rate} = this.state;
-    const delayMs = (countIn.delayMs + startMs - countIn.startMs) / rate;
-    this.countIn = {
-      counts: countIn.counts,
-      startTimeMs: Date.now(),
-      intervalMs: countIn.beatMs / rate,
-    };
-    this.countInTimer = setTimeout(() => this.clock.start(), delayMs);
+  private startCountIn(countIn: CountIn): void {
+    const {state, startLatencyMs} = this.clock;
+    // A range that begins in mid-beat starts after `countIn.startMs`.
+    const delayMs = countIn.delayMs + state.anchorPositionMs - countIn.startMs;
+    this.countInTimer.start({...countIn, delayMs}, state.rate, startLatencyMs);
     this.notifyListeners();
   }
 
-  private cancelCountIn(): void {
-    clearTimeout(this.countInTimer);
-    this.countIn = null;
-  }
-
   private stopAt(positionMs: number): void {
-    this.cancelCountIn();
+    this.countInTimer.cancel();
     this.clock.pauseAt(positionMs);
     this.updateState({isPlaying: false});
   }
@@ -246,10 +238,10 @@ export class Transport {
     }
     this.callbacks.onLap?.();
     const countIn = this.callbacks.getCountIn?.(loop.startMs);
-    this.cancelCountIn();
+    this.lapTimeMs = timeMs;
     this.clock.wrapTo(loop.startMs, timeMs, Boolean(countIn));
     if (countIn) {
-      this.startCountIn(countIn, loop.startMs);
+      this.startCountIn(countIn);
     }
   }
 

@@ -54,3 +54,12 @@ export interface ActiveCountIn {
   startTimeMs: number;
   intervalMs: number;
 }
+
+export interface TransportCallbacks {
+  /** Called before play and between laps. Null starts without a count-in. */
+  getCountIn?(positionMs: number): CountIn | null;
+  /** Called at the end of each lap, before the next one starts. */
+  onLap?(): void;
+  /** Called after playback has stopped at the end of the range. */
+  onEnd?(): void;
+}

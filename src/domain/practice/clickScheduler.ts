@@ -1,3 +1,5 @@
+import differenceBy from 'lodash/differenceBy';
+import remove from 'lodash/remove';
 import {getMediaPositionMs} from '../clock/clockModel';
 import type {Transport} from '../clock/Transport';
 import type {CountSection} from '../count/types';
@@ -8,6 +10,9 @@ const SCHEDULE_INTERVAL_MS = 40;
 const LOOKAHEAD_MS = 200;
 /** A click that is later than this is dropped. */
 const MAX_LATENESS_MS = 60;
+const MAX_DRIFT_MS = 10;
+/** A click that is due sooner may already be in the output buffer. */
+const MIN_CANCEL_LEAD_MS = 50;
 
 /** Schedules a click on the audio clock and returns its cancel function. */
 export type ScheduleClick = (kind: ClickKind, delayMs: number) => () => void;
@@ -30,34 +35,53 @@ export function startClickScheduler(
   let pendingClicks: PendingClick[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function cancelPendingClicks(): void {
-    pendingClicks.forEach(click => click.cancel());
-    pendingClicks = [];
+  function getDelayMs(positionMs: number, nowMs: number): number {
+    return (
+      (positionMs - getMediaPositionMs(clock.state, nowMs)) / clock.state.rate
+    );
+  }
+
+  /** Cancels the clicks that a jump, a correction or a new loop has made wrong. */
+  function cancelStaleClicks(nowMs: number): void {
+    const hasJumped = revision !== clock.revision;
+    remove(pendingClicks, click => click.timeMs < nowMs);
+    const staleClicks = remove(
+      pendingClicks,
+      ({positionMs, timeMs}) =>
+        timeMs - nowMs >= MIN_CANCEL_LEAD_MS &&
+        (hasJumped ||
+          positionMs >= transport.getActiveRange().endMs ||
+          Math.abs(timeMs - nowMs - getDelayMs(positionMs, nowMs)) >
+            MAX_DRIFT_MS),
+    );
+    staleClicks.forEach(click => click.cancel());
+    scheduledUntilMs = hasJumped
+      ? clock.state.anchorPositionMs
+      : Math.min(
+          scheduledUntilMs,
+          ...staleClicks.map(click => click.positionMs),
+        );
+    revision = clock.revision;
   }
 
   function scheduleAhead(): void {
     clearTimeout(timer);
     const nowMs = Date.now();
-    const {phase, rate, anchorPositionMs} = clock.state;
-    pendingClicks = pendingClicks.filter(click => click.timeMs > nowMs);
-    if (revision !== clock.revision) {
-      revision = clock.revision;
-      scheduledUntilMs = anchorPositionMs;
-      cancelPendingClicks();
-    }
-    if (phase !== 'running') {
+    cancelStaleClicks(nowMs);
+    if (clock.state.phase !== 'running') {
       return;
     }
-    const mediaPositionMs = getMediaPositionMs(clock.state, nowMs);
     const endMs = Math.min(
-      mediaPositionMs + LOOKAHEAD_MS * rate,
+      getMediaPositionMs(clock.state, nowMs + LOOKAHEAD_MS),
       transport.getActiveRange().endMs,
     );
-    for (const {positionMs, kind} of listClicks(sections, {
-      startMs: scheduledUntilMs,
-      endMs,
-    })) {
-      const delayMs = (positionMs - mediaPositionMs) / rate;
+    const dueClicks = listClicks(sections, {startMs: scheduledUntilMs, endMs});
+    for (const {positionMs, kind} of differenceBy(
+      dueClicks,
+      pendingClicks,
+      'positionMs',
+    )) {
+      const delayMs = getDelayMs(positionMs, nowMs);
       if (delayMs >= -MAX_LATENESS_MS) {
         const cancel = scheduleClick(kind, Math.max(0, delayMs));
         pendingClicks.push({positionMs, timeMs: nowMs + delayMs, cancel});
@@ -72,7 +96,7 @@ export function startClickScheduler(
   return () => {
     unsubscribe();
     clearTimeout(timer);
-    cancelPendingClicks();
+    pendingClicks.forEach(click => click.cancel());
   };
 }
 

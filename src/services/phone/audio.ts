@@ -23,7 +23,10 @@ const SESSION_OPTIONS: Record<AudioSessionMode, SessionOptions> = {
   },
 };
 
-const tonePlayer = createTonePlayer();
+/** An estimate, because react-native-audio-api does not expose the real value. */
+const OUTPUT_LATENCY_MS = 20;
+
+const tonePlayer = createTonePlayer(() => OUTPUT_LATENCY_MS);
 const holders = new Set<{mode: AudioSessionMode}>();
 
 function configureSession(): void {
@@ -31,9 +34,10 @@ function configureSession(): void {
   AudioManager.setAudioSessionOptions(
     SESSION_OPTIONS[isRecording ? 'record' : 'playback'],
   );
-  // iOS refuses both calls during a phone call. The next holder tries again.
+  // iOS refuses these during a phone call, and they are repeated after it.
   if (holders.size > 0) {
     AudioManager.setAudioSessionActivity(true).catch(noop);
+    tonePlayer.resumeOutput().catch(noop);
   } else {
     tonePlayer.suspendOutput().catch(noop);
   }
@@ -62,6 +66,8 @@ export const phoneAudio: AudioService = {
       ({type}) => {
         if (type === 'began') {
           listener();
+        } else {
+          configureSession();
         }
       },
     );

@@ -31,7 +31,11 @@ function NumeralLabel({
   const [value, setValue] = useState<number | null>(null);
   useAnimatedReaction(
     () => numeral.get(),
-    currentValue => scheduleOnRN(setValue, currentValue),
+    (currentValue, previousValue) => {
+      if (currentValue !== previousValue) {
+        scheduleOnRN(setValue, currentValue);
+      }
+    },
   );
   return (
     <View

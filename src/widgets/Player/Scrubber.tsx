@@ -98,14 +98,13 @@ export function Scrubber({playback, style}: ScrubberProps): ReactElement {
           }
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={styles.target}>
-          {loop && (
+          {loop && loop.endMs - loop.startMs < lengthMs && (
             <View
               style={[
                 styles.loop,
                 {
                   left: (loop.startMs - startMs) * pointsPerMs,
-                  width:
-                    Math.min(loop.endMs - loop.startMs, lengthMs) * pointsPerMs,
+                  width: (loop.endMs - loop.startMs) * pointsPerMs,
                 },
               ]}
             />

@@ -4,12 +4,12 @@ import {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import {getHeardPositionMs} from '../../domain/clock/clockModel';
+import {
+  FRAME_LEAD_MS,
+  getFramePositionMs,
+} from '../../domain/clock/framePosition';
 import type {Transport} from '../../domain/clock/Transport';
 import {getCountInCount} from '../../domain/practice/countIn';
-
-/** Half a frame at 60 Hz, so that a count appears on the frame nearest to it. */
-const FRAME_LEAD_MS = 8;
 
 export interface Clock {
   /** What the dancer hears now, updated on the UI thread. Fractional. */
@@ -33,9 +33,11 @@ export function useClock(transport: Transport, isPlaying: boolean): Clock {
     'worklet';
     const {state, countIn} = model.get();
     // performance.now() has a different origin on each thread on iOS.
-    const timeMs = Date.now() + FRAME_LEAD_MS;
-    positionMs.set(getHeardPositionMs(state, timeMs));
-    countInCount.set(getCountInCount(countIn, timeMs - state.speakerDelayMs));
+    const timeMs = Date.now();
+    positionMs.set(getFramePositionMs(state, timeMs, positionMs.get()));
+    countInCount.set(
+      getCountInCount(countIn, timeMs + FRAME_LEAD_MS - state.speakerDelayMs),
+    );
   }, [countInCount, model, positionMs]);
   const frameCallback = useFrameCallback(updateFrame, false);
 

@@ -11,11 +11,12 @@ import {
 import useAppState from 'react-native-appstate-hook';
 import {getSourceKey} from '../../domain/clock/sources';
 import {limitRange, UNBOUNDED_RANGE} from '../../domain/clock/timeRange';
-import {Transport, type TransportCallbacks} from '../../domain/clock/Transport';
+import {Transport} from '../../domain/clock/Transport';
 import type {
   PlaybackSource,
   PlaybackState,
   TimeRange,
+  TransportCallbacks,
 } from '../../domain/clock/types';
 import {useAppSelector} from '../../hooks/useStore';
 import {useServices} from '../../services/ServicesContext';

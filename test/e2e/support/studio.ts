@@ -1,6 +1,11 @@
 import type {Locator, Page} from '@playwright/test';
+import type {Seed} from '../../../dev/automationTypes';
+import {saveMove} from '../../../src/core/slices/moves.slice';
+import {createSection} from '../../../src/domain/count/section';
+import type {Move} from '../../../src/domain/move/types';
 import {FULL_RATE, MIN_RATE} from '../../../src/domain/practice/speed';
-import {openTab} from './app';
+import {buildMove} from '../../support/records';
+import {getButton, launchApp, openTab} from './app';
 
 const SLIDER_THUMB_WIDTH = 20;
 
@@ -61,4 +66,63 @@ export async function dragSpeedSlider(page: Page, rate: number): Promise<void> {
     {steps: 3},
   );
   await page.mouse.up();
+}
+
+/** Opens the Studio on a 16 s clip at 120 BPM. */
+export async function launchStudioWithMove(
+  page: Page,
+  overrides: Partial<Move> = {},
+  seed: Seed = {},
+): Promise<void> {
+  const move = buildMove({
+    videoPath: 'media/clip.mp4',
+    durationMs: 16_000,
+    sections: [createSection()],
+    ...overrides,
+  });
+  await launchApp(page, {
+    files: {'media/clip.mp4': 'clip-120bpm.mp4'},
+    ...seed,
+    actions: [saveMove(move), ...(seed.actions ?? [])],
+  });
+  await openStudio(page, 'Moves', move.name);
+  await getButton(page, 'Play').waitFor();
+}
+
+/** Returns a function that reads the numerals drawn so far, such as "1 2 3". */
+export async function recordNumerals(
+  page: Page,
+): Promise<() => Promise<string>> {
+  const handle = await getDisplayedNumeral(page).evaluateHandle(element => {
+    const container = element.parentElement!;
+    const numerals = [element.textContent];
+    new MutationObserver(() => {
+      const numeral =
+        container.querySelector('[style*="opacity: 1"]')?.textContent ?? 'none';
+      if (numeral !== numerals.at(-1)) {
+        numerals.push(numeral);
+      }
+    }).observe(container, {subtree: true, attributeFilter: ['style']});
+    return numerals;
+  });
+  return () => handle.evaluate(numerals => numerals.join(' '));
+}
+
+/** Resolves to the next cue's text, and the music's position at its two ends. */
+export function recordCueFlash(
+  page: Page,
+): Promise<{text: string; startMs: number; endMs: number}> {
+  return getClockMedia(page).evaluate(async (media: HTMLVideoElement) => {
+    const findCue = (): Element | null =>
+      document.querySelector('[data-testid="cue-flash"]');
+    while (!findCue()) {
+      await new Promise(requestAnimationFrame);
+    }
+    const text = findCue()?.textContent ?? '';
+    const startMs = media.currentTime * 1000;
+    while (findCue()) {
+      await new Promise(requestAnimationFrame);
+    }
+    return {text, startMs, endMs: media.currentTime * 1000};
+  });
 }
