@@ -26,7 +26,7 @@ type ClipPlacement = Omit<TimelineClip, 'endMs'>;
 /** Adds `clip`, or replaces the clip that has its id. */
 export function putClip(routine: Routine, clip: TimelineClip): EditResult {
   const otherClips = routine.clips.filter(other => other.id !== clip.id);
-  const violation = validateClip(clip, otherClips, routine.musicDurationMs);
+  const violation = validateClip(clip, otherClips, routine);
   return violation
     ? refuseEdit(violation)
     : acceptEdit({...routine, clips: upsertById(routine.clips, clip)});

@@ -25,7 +25,8 @@ export type TimelineViolation =
 export type Timeline = Pick<
   Routine,
   'musicDurationMs' | 'sections' | 'clips' | 'cues'
->;
+> &
+  Partial<Pick<Routine, 'trackNames'>>;
 
 export function doSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
   'worklet';
@@ -47,12 +48,13 @@ function validateSections(
 export function validateClip(
   clip: TimelineClip,
   otherClips: readonly TimelineClip[],
-  durationMs: number,
+  {musicDurationMs, trackNames}: Timeline,
 ): TimelineViolation | null {
-  if (clip.track < 0 || clip.track >= MAX_TRACK_COUNT) {
+  const trackCount = Math.min(trackNames?.length ?? Infinity, MAX_TRACK_COUNT);
+  if (clip.track < 0 || clip.track >= trackCount) {
     return 'trackOutOfRange';
   }
-  if (clip.startMs < 0 || clip.endMs > durationMs) {
+  if (clip.startMs < 0 || clip.endMs > musicDurationMs) {
     return 'clipOutOfRange';
   }
   if (clip.endMs <= clip.startMs) {
@@ -83,22 +85,14 @@ export function validateCue(
 }
 
 /** The first rule that the timeline breaks, or null when it is valid. */
-export function validateTimeline({
-  musicDurationMs,
-  sections,
-  clips,
-  cues,
-}: Timeline): TimelineViolation | null {
+export function validateTimeline(timeline: Timeline): TimelineViolation | null {
+  const {musicDurationMs, sections, clips, cues} = timeline;
   // In this order, any overlap includes a pair of adjacent clips.
   const sortedClips = sortBy(clips, ['track', 'startMs']);
   const violations = [
     validateSections(sections),
     ...sortedClips.map((clip, index) =>
-      validateClip(
-        clip,
-        sortedClips.slice(index + 1, index + 2),
-        musicDurationMs,
-      ),
+      validateClip(clip, sortedClips.slice(index + 1, index + 2), timeline),
     ),
     ...cues.map(cue => validateCue(cue, musicDurationMs)),
   ];

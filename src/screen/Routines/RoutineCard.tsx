@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {AppText, Icon, IconButton, Touchable} from '../../components';
+import {AppText, Icon, IconButton} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
 import type {Routine} from '../../domain/routine/types';
 import {createStylesHook} from '../../hooks/createStylesHook';
@@ -53,13 +53,13 @@ export const RoutineCard = memo(function RoutineCardView({
 
   return (
     <View style={styles.container}>
-      <Touchable
-        aria-label={name}
-        accessibilityHint={details}
-        onPress={() => onOpen(routine.id)}
-        style={styles.card}>
+      <View style={styles.card}>
         <View style={styles.titles}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          <AppText
+            aria-hidden
+            variant="heading"
+            numberOfLines={2}
+            style={styles.name}>
             {name}
           </AppText>
           <AppText variant="caption" tone="textMuted">
@@ -90,7 +90,13 @@ export const RoutineCard = memo(function RoutineCardView({
               : t('routines.noMusic')}
           </AppText>
         </View>
-      </Touchable>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={name}
+        onPress={() => onOpen(routine.id)}
+        style={({pressed}) => [styles.target, pressed && styles.pressed]}
+      />
       <IconButton
         icon="dots-horizontal"
         label={t('routines.options', {name})}
@@ -109,6 +115,8 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.surface,
   },
+  target: {position: 'absolute', inset: 0, borderRadius: RADIUS.card},
+  pressed: {opacity: 0.3, backgroundColor: palette.outline},
   titles: {gap: 2},
   name: {marginRight: SPACING.xxl},
   covers: {

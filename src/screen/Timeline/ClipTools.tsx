@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet, type SheetAction} from '../../components';
@@ -7,12 +8,10 @@ import {
   resizeClip,
   shiftClip,
 } from '../../domain/routine/clipEdits';
-import {getTrackName} from '../../domain/routine/labels';
 import {moveClipToTrack} from '../../domain/routine/trackEdits';
 import {MAX_TRACK_COUNT, type TimelineClip} from '../../domain/routine/types';
 import {ToolRow, type Tool, type ToolsProps} from './ToolRow';
 import {useInsertClip} from './useInsertClip';
-import range from 'lodash/range';
 
 export function ClipTools({
   clip,
@@ -78,7 +77,8 @@ export function ClipTools({
       return {
         label: isNew
           ? t('timeline.selection.newTrack')
-          : getTrackName(trackNames, track, t),
+          : t('timeline.trackNumber', {number: track + 1}),
+        description: trackNames[track],
         icon: isNew ? 'playlist-plus' : 'swap-vertical',
         onPress: () =>
           editRoutine(routine => moveClipToTrack(routine, clip, track)),

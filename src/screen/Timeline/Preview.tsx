@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText, Card} from '../../components';
 import type {Counts} from '../../core/counts/countOwner';
 import {formatDuration} from '../../domain/formatDuration';
@@ -22,6 +22,9 @@ import {
   type MusicImport,
 } from '../../widgets/RoutineForms';
 import {RoutineStage} from '../../widgets/RoutineStage';
+
+/** In a shorter portrait window, the count goes beside the picture. */
+const MIN_STACKED_HEIGHT = 640;
 
 function TimeReadout({
   clock,
@@ -73,9 +76,11 @@ export function Preview({
   const styles = useStyles();
   // Phones have few video decoders, so a covered screen releases its own.
   const isFocused = useIsFocused();
+  const {width, height} = useWindowDimensions();
+  const isSideBySide = height > width && height < MIN_STACKED_HEIGHT;
   const {clock} = playback;
   return (
-    <View style={styles.preview}>
+    <View style={[styles.preview, isSideBySide && styles.row]}>
       {playback.isPlaying && <WakeLock />}
       <View style={styles.picture}>
         {isFocused && (
@@ -89,7 +94,7 @@ export function Preview({
         <CueFlash clock={clock} cues={routine.cues} size="compact" />
         <MediaPlayer playback={playback} style={styles.musicPlayer} />
       </View>
-      <View style={styles.countRow}>
+      <View style={[styles.countRow, isSideBySide && styles.besidePicture]}>
         <CountDisplay
           clock={clock}
           sections={routine.sections}
@@ -117,6 +122,8 @@ export function Preview({
 
 const useStyles = createStylesHook(palette => ({
   preview: {flex: 1, zIndex: 1, marginHorizontal: SPACING.md},
+  row: {flexDirection: 'row', gap: SPACING.xs, marginHorizontal: SPACING.sm},
+  besidePicture: {flex: 3, gap: SPACING.xs},
   picture: {
     flex: 1,
     borderRadius: RADIUS.md,

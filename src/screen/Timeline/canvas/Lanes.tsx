@@ -93,15 +93,14 @@ export function Lanes({
     [longPressGesture, scrollGesture, selectionGesture],
   );
 
-  // A touch that ends a scroll or stops a fling is not a press.
-  const {isSettled} = viewport;
+  const {claimPress} = viewport;
   const pressItem = useCallback(
-    (itemId: string) => isSettled() && onSelectItem(itemId),
-    [isSettled, onSelectItem],
+    (itemId: string) => claimPress() && onSelectItem(itemId),
+    [claimPress, onSelectItem],
   );
   const pressSection = useCallback(
-    (startMs: number) => isSettled() && onPressSection(startMs),
-    [isSettled, onPressSection],
+    (startMs: number) => claimPress() && onPressSection(startMs),
+    [claimPress, onPressSection],
   );
 
   function getPlacement({startMs, endMs}: TimeSpan): BlockPlacement {
@@ -118,7 +117,7 @@ export function Lanes({
       <View collapsable={false} style={styles.lanes}>
         <LaneBackgrounds
           routine={routine}
-          onPressLane={lane => isSettled() && onPressLane(lane)}
+          onPressLane={lane => claimPress() && onPressLane(lane)}
         />
         <TimeLayer axis={axis}>
           {sections.map((section, index) => {

@@ -25,6 +25,7 @@ import {
   useRenderWindow,
   useTimeAxis,
 } from './useRenderWindow';
+import {useRevealLane} from './useRevealLane';
 import {usePinchGesture, useScrollGesture} from './useScrollGesture';
 
 interface TimelineCanvasProps extends Omit<
@@ -57,6 +58,10 @@ export function TimelineCanvas({
   const width = canvasWidth - GUTTER_WIDTH;
   const axis = useTimeAxis(viewport, width);
   const renderWindow = useRenderWindow(viewport, width);
+
+  const laneScrollProps = useRevealLane(
+    lanesProps.selectedItem?.lane ?? activeTrack,
+  );
 
   const pinchGesture = usePinchGesture(viewport);
   const scrollGesture = useScrollGesture(viewport, musicDurationMs);
@@ -103,7 +108,7 @@ export function TimelineCanvas({
             </View>
           </GestureDetector>
         </View>
-        <ScrollView bounces={false} persistentScrollbar>
+        <ScrollView {...laneScrollProps} bounces={false} persistentScrollbar>
           <View style={styles.row}>
             <Gutter
               trackNames={routine.trackNames}

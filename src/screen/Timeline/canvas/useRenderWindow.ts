@@ -11,7 +11,7 @@ import {DEFAULT_ZOOM, type Viewport} from './useViewport';
 
 export const TILE_WIDTH = 240;
 /** The playhead's position, as a fraction of the viewport's width. */
-export const PLAYHEAD_FRACTION = 0.25;
+export const PLAYHEAD_FRACTION = 0.4;
 
 /** Converts between time and the viewport's pixels on the UI thread. */
 export interface TimeAxis {

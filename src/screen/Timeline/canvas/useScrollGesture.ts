@@ -23,12 +23,14 @@ export function useScrollGesture(
 ): PanGesture {
   const isFlingInterrupted = useSharedValue(false);
   return useMemo(() => {
-    const {zoom, scrubMs, isScrubbing, beginScrub, endScrub} = viewport;
+    const {zoom, scrubMs, isScrubbing, didTouchScrub, beginScrub, endScrub} =
+      viewport;
     return Gesture.Pan()
       .maxPointers(1)
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .onBegin(() => {
         isFlingInterrupted.set(isScrubbing.get());
+        didTouchScrub.set(isScrubbing.get());
         cancelAnimation(scrubMs);
       })
       .onStart(() => beginScrub())

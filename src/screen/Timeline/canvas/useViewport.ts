@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {
   cancelAnimation,
   clamp,
@@ -17,7 +17,6 @@ export const MIN_ZOOM = 2.5;
 export const MAX_ZOOM = 320;
 const ZOOM_STEPS_PER_PIXEL = 8;
 const SCRUB_SEEK_INTERVAL_MS = 100;
-const SETTLE_MS = 50;
 
 /** The playhead is fixed on screen, and the content scrolls under it. */
 export interface Viewport {
@@ -26,8 +25,10 @@ export interface Viewport {
   playheadMs: DerivedValue<number>;
   scrubMs: SharedValue<number>;
   isScrubbing: SharedValue<boolean>;
-  /** False during a scrub, and for the touch that ended it. */
-  isSettled(): boolean;
+  /** The latest touch scrolled, dragged or stopped a fling. */
+  didTouchScrub: SharedValue<boolean>;
+  /** False for the press event that the release of such a touch causes. */
+  claimPress(): boolean;
   /** Stops a fling, and returns the playhead to the clock. */
   cancelScrub(): void;
   /** These three are worklets. */
@@ -48,7 +49,7 @@ export function useViewport({
   const isScrubbing = useSharedValue(false);
   const scrubCount = useSharedValue(0);
   const lastSeekTimestampMs = useSharedValue(0);
-  const scrubEndTimestampRef = useRef(0);
+  const didTouchScrub = useSharedValue(false);
   const playheadMs = useDerivedValue(() =>
     isScrubbing.get() ? scrubMs.get() : positionMs.get(),
   );
@@ -68,8 +69,9 @@ export function useViewport({
     scrubMs.set(playheadMs.get());
     scrubCount.set(scrubCount.get() + 1);
     isScrubbing.set(true);
+    didTouchScrub.set(true);
     scheduleOnRN(pause);
-  }, [isScrubbing, pause, playheadMs, scrubCount, scrubMs]);
+  }, [didTouchScrub, isScrubbing, pause, playheadMs, scrubCount, scrubMs]);
 
   const commitScrub = useCallback(
     (targetMs: number, scrubNumber: number) => {
@@ -77,7 +79,6 @@ export function useViewport({
       if (scrubNumber === scrubCount.get()) {
         seekTo(Math.round(targetMs));
         isScrubbing.set(false);
-        scrubEndTimestampRef.current = Date.now();
       }
     },
     [isScrubbing, scrubCount, seekTo],
@@ -88,12 +89,11 @@ export function useViewport({
     scheduleOnRN(commitScrub, scrubMs.get(), scrubCount.get());
   }, [commitScrub, scrubCount, scrubMs]);
 
-  const isSettled = useCallback(
-    () =>
-      !isScrubbing.get() &&
-      Date.now() - scrubEndTimestampRef.current > SETTLE_MS,
-    [isScrubbing],
-  );
+  const claimPress = useCallback(() => {
+    const isPress = !didTouchScrub.get();
+    didTouchScrub.set(false);
+    return isPress;
+  }, [didTouchScrub]);
 
   useAnimatedReaction(
     () => scrubMs.get(),
@@ -124,7 +124,8 @@ export function useViewport({
       playheadMs,
       scrubMs,
       isScrubbing,
-      isSettled,
+      didTouchScrub,
+      claimPress,
       cancelScrub,
       setZoom,
       beginScrub,
@@ -135,7 +136,8 @@ export function useViewport({
       playheadMs,
       scrubMs,
       isScrubbing,
-      isSettled,
+      didTouchScrub,
+      claimPress,
       cancelScrub,
       setZoom,
       beginScrub,
