@@ -58,7 +58,6 @@ export const library = {
       discardTitle: 'Discard your changes to “{{name}}”?',
       discardMessage: 'The move stays as you last saved it.',
     },
-    continue: 'Continue {{name}}',
     discard: 'Discard {{name}}',
     untitled: 'Untitled move',
     showAll: 'Show all {{draftCount}} unfinished moves',

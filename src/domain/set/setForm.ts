@@ -2,6 +2,7 @@ import {object, string} from 'yup';
 import {parseBpm} from '../count/parseBpm';
 import {typedBpmSchema} from '../count/typedBpmSchema';
 import {MAX_NAME_LENGTH} from '../limits';
+import {normalizeName} from '../move/moveName';
 import type {MoveSet} from './types';
 
 export type SetNameError = 'required' | 'tooLong';
@@ -12,7 +13,10 @@ export interface SetFormValues extends Omit<MoveSet, 'startBpm'> {
 
 /** Error messages are `SetNameError` and `BpmError` codes. */
 export const setFormSchema = object({
-  name: string().trim().required('required').max(MAX_NAME_LENGTH, 'tooLong'),
+  name: string()
+    .transform(normalizeName)
+    .required('required')
+    .max(MAX_NAME_LENGTH, 'tooLong'),
   startBpm: typedBpmSchema,
 });
 
@@ -28,7 +32,7 @@ export function parseSetFormValues(values: SetFormValues): MoveSet {
   const bpmResult = parseBpm(values.startBpm);
   return {
     ...values,
-    name: values.name.trim(),
+    name: normalizeName(values.name),
     suggestedMusic: values.suggestedMusic.trim(),
     startBpm: bpmResult.ok ? bpmResult.bpm : undefined,
   };

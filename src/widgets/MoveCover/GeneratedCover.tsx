@@ -72,7 +72,7 @@ export function GeneratedCover({
           <Circle cx={74} cy={72} r={34} />
         </G>
       </Svg>
-      <Icon name={icon} tone="onChart" size={isLarge ? 44 : 24} />
+      <Icon name={icon} tone="onChart" size={isLarge ? 40 : 24} />
       {isLarge && link && (
         <AppText
           variant="label"
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   siteName: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
-    marginBottom: SPACING.xl,
+    // Lifts the mark above a card's caption.
+    marginBottom: 40,
   },
 });

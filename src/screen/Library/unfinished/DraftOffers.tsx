@@ -51,7 +51,6 @@ function DraftRow({draft}: {draft: MoveDraft}): ReactElement {
   return (
     <View style={styles.row}>
       <ListRow
-        aria-label={t('library.drafts.continue', {name})}
         title={name}
         subtitle={t(`library.drafts.${draftType}.status`)}
         leading={<MoveThumbnail move={draft} />}
