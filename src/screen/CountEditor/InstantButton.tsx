@@ -1,12 +1,14 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {createTouchDelayMeter} from '../../domain/count/touchDelay';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
 interface InstantButtonProps {
   testID?: string;
   disabled: boolean;
-  onTouch(): void;
+  /** `delayMs` is how long ago the finger landed. */
+  onTouch(delayMs: number): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function InstantButton({
   children,
 }: InstantButtonProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+  const [measureDelay] = useState(createTouchDelayMeter);
   return (
     <View
       accessible
@@ -27,10 +30,10 @@ export function InstantButton({
       testID={testID}
       aria-disabled={disabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={disabled ? undefined : () => onTouch()}
+      onAccessibilityAction={disabled ? undefined : () => onTouch(0)}
       onStartShouldSetResponder={() => !disabled}
-      onResponderStart={() => {
-        onTouch();
+      onResponderStart={({nativeEvent}) => {
+        onTouch(measureDelay(nativeEvent.timestamp, Date.now()));
         setIsPressed(true);
       }}
       onResponderEnd={() => setIsPressed(false)}

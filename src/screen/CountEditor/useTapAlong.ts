@@ -18,7 +18,7 @@ export interface TapAlong {
   isFitted: boolean;
   tapCount: number;
   /** Starts paused media. Otherwise records a tap and refits the counts. */
-  handleTap(): void;
+  handleTap(delayMs: number): void;
 }
 
 export function useTapAlong(
@@ -70,11 +70,11 @@ export function useTapAlong(
     fitRuns([[startMs]], beginTransaction());
   }
 
-  function handleTap(): void {
+  function handleTap(delayMs: number): void {
     if (grid.isFreeClock && !(session && isTapping && isPlaying)) {
       startFreeClock();
     } else if (isPlaying) {
-      recordTap(clock.getPositionMs());
+      recordTap(clock.getPositionMs() - delayMs * rate);
     } else {
       play();
     }
