@@ -50,7 +50,9 @@ function tapPad(intervalMs, tapCount) {
   const now = jest.spyOn(Date, 'now');
   for (let index = 0; index < tapCount; index += 1) {
     now.mockReturnValue(firstTapMs + index * intervalMs);
-    fireEvent(pad, 'responderStart', {nativeEvent: {timestamp: index * intervalMs}});
+    fireEvent(pad, 'responderStart', {
+      nativeEvent: {timestamp: index * intervalMs},
+    });
   }
   now.mockRestore();
 }

@@ -21,8 +21,6 @@ export type RetimeConflict =
 export type RetimeResult =
   {ok: true; timing: RoutineTiming} | {ok: false; conflict: RetimeConflict};
 
-type MapTime = (timeMs: number) => number;
-
 /** A time on a count maps exactly, so repeated corrections do not drift. */
 function mapToSameBeat(
   original: CountSection,
@@ -43,11 +41,42 @@ function mapToSameBeat(
   return Math.max(0, mappedMs);
 }
 
-function mapChoreography(
-  {clips, cues, countNotes}: RoutineTiming,
-  mapTime: MapTime,
-): Pick<RoutineTiming, 'clips' | 'cues' | 'countNotes'> {
+/** With `isStretch`, everything after the section moves along with its end. */
+function keepOnCounts(
+  {
+    sections: oldSections,
+    musicDurationMs,
+    clips,
+    cues,
+    countNotes,
+  }: RoutineTiming,
+  sections: CountSection[],
+  change: BeatChange,
+  isStretch: boolean,
+): RoutineTiming {
+  const {sectionIndex} = change;
+  const original = oldSections[sectionIndex];
+  const endMs = getSectionEndMs(oldSections, sectionIndex, musicDurationMs);
+  const offsetMs = isStretch
+    ? mapToSameBeat(original, change, endMs) - endMs
+    : 0;
+
+  function shiftIfLater(timeMs: number): number {
+    return timeMs >= endMs ? timeMs + offsetMs : timeMs;
+  }
+
+  function mapTime(timeMs: number): number {
+    return timeMs >= original.startMs && timeMs < endMs
+      ? mapToSameBeat(original, change, timeMs)
+      : shiftIfLater(timeMs);
+  }
+
   return {
+    sections: sections.map(section => ({
+      ...section,
+      startMs: shiftIfLater(section.startMs),
+    })),
+    musicDurationMs: musicDurationMs + offsetMs,
     clips: clips.map(clip => ({
       ...clip,
       startMs: mapTime(clip.startMs),
@@ -55,59 +84,6 @@ function mapChoreography(
     })),
     cues: cues.map(cue => ({...cue, atMs: mapTime(cue.atMs)})),
     countNotes: countNotes.map(note => ({...note, atMs: mapTime(note.atMs)})),
-  };
-}
-
-/** With music, only the times inside the corrected section move. */
-function correctSection(
-  timing: RoutineTiming,
-  sections: CountSection[],
-  change: BeatChange,
-): RoutineTiming {
-  const {musicDurationMs} = timing;
-  const original = timing.sections[change.sectionIndex];
-  const endMs = getSectionEndMs(
-    timing.sections,
-    change.sectionIndex,
-    musicDurationMs,
-  );
-  const mapTime: MapTime = timeMs =>
-    timeMs >= original.startMs && timeMs < endMs
-      ? mapToSameBeat(original, change, timeMs)
-      : timeMs;
-  return {...mapChoreography(timing, mapTime), sections, musicDurationMs};
-}
-
-/** Without music, the section keeps its counts and everything later moves along. */
-function stretchSection(
-  timing: RoutineTiming,
-  sections: CountSection[],
-  change: BeatChange,
-): RoutineTiming {
-  const {musicDurationMs} = timing;
-  const original = timing.sections[change.sectionIndex];
-  const endMs = getSectionEndMs(
-    timing.sections,
-    change.sectionIndex,
-    musicDurationMs,
-  );
-  const offsetMs = mapToSameBeat(original, change, endMs) - endMs;
-  const mapTime: MapTime = timeMs => {
-    if (timeMs >= endMs) {
-      return timeMs + offsetMs;
-    }
-    return timeMs >= original.startMs
-      ? mapToSameBeat(original, change, timeMs)
-      : timeMs;
-  };
-  return {
-    ...mapChoreography(timing, mapTime),
-    sections: sections.map(section =>
-      section.startMs >= endMs
-        ? {...section, startMs: section.startMs + offsetMs}
-        : section,
-    ),
-    musicDurationMs: musicDurationMs + offsetMs,
   };
 }
 
@@ -141,9 +117,7 @@ export function retimeRoutine(
       timing: {sections, musicDurationMs, clips, cues, countNotes},
     };
   }
-  const timing = isStretch
-    ? stretchSection(routine, sections, beatChange)
-    : correctSection(routine, sections, beatChange);
+  const timing = keepOnCounts(routine, sections, beatChange, isStretch);
   const conflict = findConflict(timing);
   return conflict ? {ok: false, conflict} : {ok: true, timing};
 }

@@ -132,9 +132,12 @@ export function useCountEditing(
       countSource: 'manual',
     };
     setPendingEdit(null);
+    if (isEqual(fields, getEditedFields(record))) {
+      return;
+    }
     if (transaction.hasUndoStep) {
       writeFields(fields);
-    } else if (!isEqual(fields, getEditedFields(record))) {
+    } else {
       transaction.hasUndoStep = true;
       history.applyEdit(fields);
       dismissDetectionFailure();
