@@ -7,6 +7,7 @@ import {ChipNode} from './chipNode';
 import {StructuredPaste} from './paste';
 import {PictureNode} from './pictureNode';
 import {SizeLimit} from './sizeLimit';
+import {hideDistantBlocksWhileTyping} from './typingWindow';
 
 export const PARSE_OPTIONS = {preserveWhitespace: true};
 const CARET_MARGIN_PX = 32;
@@ -112,5 +113,6 @@ export function createEditor(
   editor.commands.setTextSelection(editor.state.doc.content.size);
   keepCaretVisible(editor);
   toggleTasksWithoutFocus(editor);
+  hideDistantBlocksWhileTyping(editor);
   return editor;
 }

@@ -51,6 +51,7 @@ h1,
 h2,
 h3 {
   unicode-bidi: plaintext;
+  white-space: pre-wrap;
 }
 
 p,
@@ -161,6 +162,7 @@ input {
 .chip {
   display: inline-block;
   max-width: 100%;
+  margin: 1px 0;
   padding: 0 0.65em;
   border-radius: 0.9em;
   background: var(--accentSoft);

@@ -6,7 +6,7 @@ import {
   type EditorState,
   type Transaction,
 } from '@tiptap/pm/state';
-import type {NodeView} from '@tiptap/pm/view';
+import type {EditorView, NodeView} from '@tiptap/pm/view';
 import {postToHost, subscribeToHost} from './bridge';
 
 /** The page has no file access, so it requests a picture once it is visible. */
@@ -71,6 +71,14 @@ function moveCaretPastPicture(
   );
 }
 
+/** Chromium loses its caret, yet still reports it, when a picture follows another. */
+function reapplySelection(view: EditorView): void {
+  if (view.hasFocus()) {
+    window.getSelection()?.removeAllRanges();
+    view.focus();
+  }
+}
+
 export const PictureNode = Node.create<{missingText: string}>({
   name: 'picture',
   group: 'block',
@@ -89,7 +97,9 @@ export const PictureNode = Node.create<{missingText: string}>({
     new Plugin({appendTransaction: moveCaretPastPicture}),
   ],
   addNodeView() {
-    return ({node: {attrs}}) =>
-      createPictureView(attrs.name, attrs.alt, this.options.missingText);
+    return ({node: {attrs}, view}) => {
+      queueMicrotask(() => reapplySelection(view));
+      return createPictureView(attrs.name, attrs.alt, this.options.missingText);
+    };
   },
 });

@@ -35,7 +35,7 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
   const [segment, setSegment] = useState<Segment>('notes');
   const [areVersionsOpen, setAreVersionsOpen] = useState(false);
   const editor = useNotesEditor(routine.id);
-  const dock = useDock(routine, dismissKeyboard);
+  const dock = useDock(routine, isKeyboardOpen, dismissKeyboard);
   const {playback} = dock;
 
   function dismissKeyboard(): void {

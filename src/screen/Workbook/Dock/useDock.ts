@@ -1,5 +1,5 @@
 import min from 'lodash/min';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Move} from '../../../domain/move/types';
 import type {Routine} from '../../../domain/routine/types';
@@ -22,7 +22,11 @@ export interface Dock {
   closeMove(): void;
 }
 
-export function useDock(routine: Routine, onMoveOpen: () => void): Dock {
+export function useDock(
+  routine: Routine,
+  isKeyboardOpen: boolean,
+  dismissKeyboard: () => void,
+): Dock {
   const {t} = useTranslation();
   const moves = useAppSelector(state => state.moves);
   const playback = usePlayback({source: getRoutineSource(routine)});
@@ -30,6 +34,12 @@ export function useDock(routine: Routine, onMoveOpen: () => void): Dock {
     () => min(routine.clips.map(clip => clip.track)) ?? 0,
   );
   const [moveId, setMoveId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (isKeyboardOpen) {
+      setMoveId(null);
+    }
+  }, [isKeyboardOpen]);
 
   function playChip(chip: ChipReference): void {
     const target = findChipTarget(routine, chip);
@@ -41,7 +51,7 @@ export function useDock(routine: Routine, onMoveOpen: () => void): Dock {
     } else if (chip.id in moves) {
       playback.pause();
       setMoveId(chip.id);
-      onMoveOpen();
+      dismissKeyboard();
     } else {
       showToast('info', t(`workbook.notes.chipMissing.${chip.type}`));
     }
@@ -50,7 +60,7 @@ export function useDock(routine: Routine, onMoveOpen: () => void): Dock {
   return {
     playback,
     track,
-    move: moveId && !playback.isPlaying ? moves[moveId] : undefined,
+    move: moveId ? moves[moveId] : undefined,
     playChip,
     closeMove: () => setMoveId(null),
   };

@@ -1,8 +1,15 @@
 import groupBy from 'lodash/groupBy';
-import {useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, Button, IconButton, Touchable} from '../../../components';
+import {
+  AppText,
+  Button,
+  IconButton,
+  Sheet,
+  Touchable,
+} from '../../../components';
+import type {SheetProps} from '../../../components/Sheet';
 import {formatDuration} from '../../../domain/formatDuration';
 import type {Routine} from '../../../domain/routine/types';
 import {
@@ -21,9 +28,12 @@ import {createStylesHook} from '../../../hooks/createStylesHook';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../utils/sizes';
 import type {Clock} from '../../../widgets/Player';
 
-interface CountPickerProps {
+interface CountPickerProps extends Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'onDismissed'
+> {
   routine: Routine;
-  /** The count that it displays on mount is selected. */
+  /** The count that it displays when the sheet opens is selected. */
   clock: Clock;
   onPick(atMs: number): void;
 }
@@ -32,15 +42,23 @@ export function CountPicker({
   routine,
   clock,
   onPick,
+  isOpen,
+  ...sheetProps
 }: CountPickerProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [positionMs, setPositionMs] = useState(clock.getPositionMs);
+  const [positionMs, setPositionMs] = useState(0);
   const grid = getSheetGrid(routine);
   const row = findRow(grid, positionMs);
   const steps = listSteps(row);
   const selectedStep = steps.filter(step => step.atMs <= positionMs).pop();
   const selectedMs = selectedStep?.atMs ?? Math.floor(positionMs);
+
+  useLayoutEffect(() => {
+    if (isOpen) {
+      setPositionMs(clock.getPositionMs());
+    }
+  }, [clock, isOpen]);
 
   function selectRow(nextRow: SheetRow): void {
     const sameStep = listSteps(nextRow).find(
@@ -71,7 +89,18 @@ export function CountPicker({
   }
 
   return (
-    <>
+    <Sheet
+      {...sheetProps}
+      title={t('workbook.toolbar.count')}
+      isOpen={isOpen}
+      footer={
+        <Button
+          label={t('workbook.countPicker.insert', {
+            label: formatCountLabel(routine, selectedMs, t),
+          })}
+          onPress={() => onPick(selectedMs)}
+        />
+      }>
       <View style={styles.stepper}>
         <IconButton
           variant="muted"
@@ -113,13 +142,7 @@ export function CountPicker({
           <AppText tone="textMuted">{t('workbook.countPicker.rest')}</AppText>
         )}
       </View>
-      <Button
-        label={t('workbook.countPicker.insert', {
-          label: formatCountLabel(routine, selectedMs, t),
-        })}
-        onPress={() => onPick(selectedMs)}
-      />
-    </>
+    </Sheet>
   );
 }
 
@@ -136,6 +159,7 @@ const useStyles = createStylesHook(palette => ({
     gap: SPACING.sm,
   },
   count: {
+    flexGrow: 1,
     minWidth: '48%',
     flexDirection: 'row',
     borderRadius: RADIUS.pill,

@@ -1,7 +1,7 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionSheet, Sheet, Spinner} from '../../../components';
+import {ActionSheet, Spinner} from '../../../components';
 import {ensureCountNote} from '../../../core/countNotes';
 import {storeFrame} from '../../../core/media/frames';
 import {pickAndImportPhoto} from '../../../core/media/pickAndImportPhoto';
@@ -91,13 +91,14 @@ export function InsertSheets({
 
   return (
     <>
-      <Sheet
-        title={t('workbook.toolbar.count')}
+      <CountPicker
+        routine={routine}
+        clock={clock}
         isOpen={openSheet === 'count'}
         onClose={closeSheet}
-        onDismissed={handleDismissed}>
-        <CountPicker routine={routine} clock={clock} onPick={insertCount} />
-      </Sheet>
+        onDismissed={handleDismissed}
+        onPick={insertCount}
+      />
       <MovePicker
         isOpen={openSheet === 'move' || openSheet === 'frameSource'}
         onClose={closeSheet}
