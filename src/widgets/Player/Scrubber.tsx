@@ -19,11 +19,17 @@ const SCREEN_READER_STEP_MS = 5000;
 
 interface ScrubberProps {
   playback: Playback;
+  /** Drawn behind the track, such as a waveform. */
+  renderBackground?(width: number): ReactElement;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Elapsed time, a draggable playhead with the loop marked, and the length. */
-export function Scrubber({playback, style}: ScrubberProps): ReactElement {
+export function Scrubber({
+  playback,
+  renderBackground,
+  style,
+}: ScrubberProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {clock, loop, range, seekTo, transport} = playback;
@@ -98,6 +104,7 @@ export function Scrubber({playback, style}: ScrubberProps): ReactElement {
           }
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={styles.target}>
+          {width > 0 && renderBackground?.(width)}
           {loop && loop.endMs - loop.startMs < lengthMs && (
             <View
               style={[
