@@ -7,11 +7,12 @@ export async function encodeJpeg(
 ): Promise<Blob> {
   const bitmap = await createImageBitmap(source);
   const scale = Math.min(1, maxEdgePx / Math.max(bitmap.width, bitmap.height));
-  const canvas = new OffscreenCanvas(
-    Math.ceil(bitmap.width * scale),
-    Math.ceil(bitmap.height * scale),
-  );
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(bitmap.width * scale);
+  canvas.height = Math.ceil(bitmap.height * scale);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
-  return canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
+  // `toBlob` waits for idle time, which a playing video can delay by seconds.
+  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  return response.blob();
 }

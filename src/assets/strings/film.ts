@@ -16,7 +16,7 @@ export const film = {
   elapsedOfLimit: '{{elapsed}} / {{limit}}',
   lastTake: 'Back to the last take',
   saving: 'Saving the take',
-  noMicrophone: 'Microphone access is off, so this films without sound.',
+  noMicrophone: 'No sound: microphone is off',
   cameraDenied: {
     title: 'Camera access is off',
     message:

@@ -1,5 +1,6 @@
 import {normalizeName} from '../../domain/move/moveName';
 import {getRemainingQuota} from '../../domain/plan/access';
+import {assertFreeSpace} from '../media';
 import {commitAction} from '../persistence/confirmSaved';
 import type {RootState} from '../rootReducer';
 import {selectIsPro} from '../slices/entitlement.slice';
@@ -19,12 +20,26 @@ export function selectMoveQuota(state: RootState): number {
   );
 }
 
+function hasUnsavedTake(
+  {moveDrafts, moves}: RootState,
+  draftId: string,
+): boolean {
+  const draft = moveDrafts[draftId];
+  return (
+    draft?.sourceType === 'recorded' &&
+    !Object.values(moves).some(move => move.videoPath === draft.videoPath)
+  );
+}
+
 /**
  * Replaces a draft with its move in one write. Keeps the draft when it rejects,
  * with `MoveLimitError`, `StorageFullError` or the storage engine's error.
  */
 export function commitMoveDraft(draftId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {services}) => {
+    if (hasUnsavedTake(getState(), draftId)) {
+      await assertFreeSpace(services.files);
+    }
     if (!getState().moveDrafts[draftId]?.coverPath) {
       await dispatch(refreshAutomaticCover(draftId));
     }

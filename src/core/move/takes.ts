@@ -29,6 +29,12 @@ export interface ActiveTake {
   result: Promise<Take>;
 }
 
+export function isPrematureEnd(
+  endReason: RecordingEndReason,
+): endReason is 'interrupted' | 'sizeLimit' {
+  return endReason === 'interrupted' || endReason === 'sizeLimit';
+}
+
 function createTakeDraft(
   path: string,
   endReason: RecordingEndReason,

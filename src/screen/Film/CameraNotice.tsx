@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Banner, Button, Chip} from '../../components';
 import {StorageFullError} from '../../core/media';
 import {useServices} from '../../services/ServicesContext';
 
@@ -45,17 +46,17 @@ export function CameraNotice({
   if (takeError) {
     return <Banner type="error" message={t('film.takeFailed')} />;
   }
+  // A chip, because a banner would hide the dancer while she frames the shot.
   return hasAudio ? null : (
-    <Banner
-      type="warning"
+    <Chip
       icon="microphone-off"
-      message={t('film.noMicrophone')}>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('common.openSettings')}
-        onPress={() => permissions.openSettings()}
-      />
-    </Banner>
+      trailingIcon="chevron-right"
+      label={t('film.noMicrophone')}
+      accessibilityHint={t('common.openSettings')}
+      onPress={() => permissions.openSettings()}
+      style={styles.chip}
+    />
   );
 }
+
+const styles = StyleSheet.create({chip: {alignSelf: 'center'}});

@@ -1,17 +1,16 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText, Icon} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
-import {createStylesHook} from '../../hooks/createStylesHook';
 import {RADIUS, SPACING} from '../../utils/sizes';
+import {FIXED_COLORS} from '../../utils/themes';
 
 const UPDATE_INTERVAL_MS = 250;
 
 /** Counts from the moment it mounts. */
 export function ElapsedTime({limitMs}: {limitMs?: number}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const [elapsed, setElapsed] = useState(formatDuration(0));
 
   useEffect(() => {
@@ -29,8 +28,8 @@ export function ElapsedTime({limitMs}: {limitMs?: number}): ReactElement {
       role="timer"
       aria-label={t('film.elapsed', {elapsed})}
       style={styles.pill}>
-      <Icon name="record" tone="onDanger" />
-      <AppText variant="title" tone="onDanger" maxFontSizeMultiplier={1.4}>
+      <Icon name="record" />
+      <AppText variant="title" maxFontSizeMultiplier={1.4}>
         {limitMs
           ? t('film.elapsedOfLimit', {elapsed, limit: formatDuration(limitMs)})
           : elapsed}
@@ -39,7 +38,7 @@ export function ElapsedTime({limitMs}: {limitMs?: number}): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   pill: {
     alignSelf: 'center',
     flexDirection: 'row',
@@ -49,6 +48,6 @@ const useStyles = createStylesHook(palette => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderRadius: RADIUS.pill,
-    backgroundColor: palette.danger,
+    backgroundColor: FIXED_COLORS.record,
   },
-}));
+});

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ScreenFrame, Spinner} from '../../components';
 import {startBeatDetection} from '../../core/beat';
 import {discardMoveDraft} from '../../core/move';
-import {attachTake, type Take} from '../../core/move/takes';
+import {attachTake, isPrematureEnd, type Take} from '../../core/move/takes';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -32,9 +32,9 @@ export function FilmScreen({route}: ScreenProps<'Film'>): ReactElement {
   );
   useWakeLock();
 
-  // "Retake" deletes nothing: a take goes only once the next one exists.
+  // "Retake" deletes nothing: only a complete take replaces the last one.
   function reviewTake(take: Take): void {
-    if (lastTake) {
+    if (lastTake && !isPrematureEnd(take.endReason)) {
       dispatch(discardMoveDraft(lastTake.draftId));
     }
     setLastTake(take);

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Touchable} from '../../components';
-import {createStylesHook} from '../../hooks/createStylesHook';
 import {RADIUS} from '../../utils/sizes';
 import {FIXED_COLORS} from '../../utils/themes';
 import type {RecorderPhase} from './useTakeRecorder';
@@ -27,7 +26,6 @@ export function RecordButton({
   onPress,
 }: RecordButtonProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const isBusy = phase === 'starting' || phase === 'saving';
   return (
     <Touchable
@@ -41,7 +39,7 @@ export function RecordButton({
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   ring: {
     width: 80,
     height: 80,
@@ -56,12 +54,12 @@ const useStyles = createStylesHook(palette => ({
     width: 62,
     height: 62,
     borderRadius: RADIUS.pill,
-    backgroundColor: palette.danger,
+    backgroundColor: FIXED_COLORS.record,
   },
   square: {
     width: 32,
     height: 32,
     borderRadius: RADIUS.sm,
-    backgroundColor: palette.danger,
+    backgroundColor: FIXED_COLORS.record,
   },
-}));
+});

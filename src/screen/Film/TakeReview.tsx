@@ -2,6 +2,7 @@ import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner, Button, ScreenFrame} from '../../components';
+import {isPrematureEnd} from '../../core/move/takes';
 import type {MoveDraft} from '../../domain/move/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {RecordingEndReason} from '../../services/camera';
@@ -32,11 +33,11 @@ export function TakeReview({
   const navigation = useAppNavigation();
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
-  const wasCutShort = endReason === 'interrupted' || endReason === 'sizeLimit';
+  const isIncomplete = isPrematureEnd(endReason);
   // After an interruption the dancer may be on a call.
   const playback = usePlayback({
     source: getMoveSource(draft),
-    autoPlay: !wasCutShort,
+    autoPlay: !isIncomplete,
   });
   const {range, setLoop} = playback;
   useEffect(() => setLoop(range), [range, setLoop]);
@@ -49,7 +50,7 @@ export function TakeReview({
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <MediaPlayer playback={playback} style={styles.video} />
         <View style={[styles.controls, isLandscape && styles.sideControls]}>
-          {wasCutShort && (
+          {isIncomplete && (
             <Banner type="warning" message={t(`film.review.${endReason}`)} />
           )}
           <View style={styles.row}>

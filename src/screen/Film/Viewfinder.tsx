@@ -5,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 import {IconButton} from '../../components';
 import type {Take} from '../../core/move/takes';
-import {createStylesHook} from '../../hooks/createStylesHook';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {CameraCapabilities} from '../../services/camera';
 import {useServices} from '../../services/ServicesContext';
@@ -41,7 +40,6 @@ export function Viewfinder({
   const {t} = useTranslation();
   const {audio, camera} = useServices();
   const navigation = useAppNavigation();
-  const styles = useStyles();
   const isFocused = useIsFocused();
   const {appState} = useAppState();
   const [capabilities, setCapabilities] = useState<CameraCapabilities>();
@@ -215,13 +213,13 @@ export function Viewfinder({
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.video},
   header: {flexDirection: 'row', justifyContent: 'space-between'},
   // Wide enough to see from across a room.
   recordingBorder: {
     borderWidth: 6,
-    borderColor: palette.danger,
+    borderColor: FIXED_COLORS.record,
     pointerEvents: 'none',
   },
-}));
+});

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionSheet,
@@ -23,20 +23,23 @@ import type {EditorSheetProps} from './editorSheet';
 
 interface CoverRowProps extends EditorSheetProps {
   draft: MoveDraft;
+  isBusy: boolean;
+  onBusyChange(isBusy: boolean): void;
 }
 
 export function CoverRow({
   draft,
+  isBusy,
+  onBusyChange,
   openSheet,
   onSheetChange,
 }: CoverRowProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const [isBusy, setIsBusy] = useState(false);
   const closeSheet = (): void => onSheetChange(null);
 
   async function changeCover(thunk: AppThunk<Promise<void>>): Promise<void> {
-    setIsBusy(true);
+    onBusyChange(true);
     try {
       await dispatch(thunk);
     } catch (error) {
@@ -49,7 +52,7 @@ export function CoverRow({
         ),
       );
     } finally {
-      setIsBusy(false);
+      onBusyChange(false);
     }
   }
 

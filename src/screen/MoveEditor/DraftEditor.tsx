@@ -37,6 +37,8 @@ export function DraftEditor({
   const form = useMoveForm(draft);
   const [openSheet, setOpenSheet] = useState<EditorSheet>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const [isCoverBusy, setIsCoverBusy] = useState(false);
+  const isBusy = isSaving || isCoverBusy;
   const rowProps = {draft, openSheet, onSheetChange: setOpenSheet};
 
   async function saveDraft(onSaved: () => void): Promise<void> {
@@ -70,7 +72,7 @@ export function DraftEditor({
           <DraftSaveError error={saveError} />
           <Button
             label={t('common.save')}
-            isBusy={isSaving}
+            isBusy={isBusy}
             onPress={() => saveDraft(returnToLibrary)}
           />
         </>
@@ -84,13 +86,17 @@ export function DraftEditor({
       </StageTheme>
       <MoveFields draftId={draft.id} form={form} />
       <Card>
-        <CoverRow {...rowProps} />
+        <CoverRow
+          {...rowProps}
+          isBusy={isCoverBusy}
+          onBusyChange={setIsCoverBusy}
+        />
         {draft.videoPath !== undefined && (
           <ListRow
             icon="content-cut"
             title={t('moveEditor.cutAnother')}
             subtitle={t('moveEditor.cutAnotherHint')}
-            disabled={isSaving}
+            disabled={isBusy}
             onPress={() => saveDraft(openNextCut)}
           />
         )}
