@@ -3,51 +3,43 @@ import uniq from 'lodash/uniq';
 import type {Routine} from '../../domain/routine/types';
 import {listUsedMoves} from '../../domain/workbook/handout/moveBlocks';
 import type {HandoutContent} from '../../domain/workbook/handout/types';
-import {formatPictureDataUri} from '../../domain/workbook/notes/markup';
 import {listPictureNames} from '../../domain/workbook/notes/references';
-import type {FileService} from '../../services/files';
-import {getMediaPath} from '../media/paths';
-import type {AppThunk} from '../store';
+import {getFileName} from '../media/paths';
+import type {AppDispatch, AppThunk} from '../store';
+import {readPicture} from '../workbook/readPicture';
 
 export interface LoadedHandoutContent extends HandoutContent {
   /** Pictures and covers whose files could not be read. */
   missingPictureCount: number;
 }
 
-/** Data URIs by key. Omits the files that cannot be read. */
+/** Data URIs by media path or file name. Omits the files that cannot be read. */
 async function readDataUris(
-  files: FileService,
-  keys: readonly string[],
-  getPath: (key: string) => string,
+  dispatch: AppDispatch,
+  paths: readonly string[],
 ): Promise<Map<string, string>> {
-  const results = await Promise.allSettled(
-    keys.map(key => files.readFile(getPath(key), 'base64')),
+  const entries = await Promise.all(
+    paths.map(async path => {
+      const dataUri = await dispatch(readPicture(getFileName(path)));
+      return dataUri === null ? null : ([path, dataUri] as const);
+    }),
   );
-  const dataUris = new Map<string, string>();
-  results.forEach((result, index) => {
-    if (result.status === 'fulfilled') {
-      dataUris.set(
-        keys[index],
-        formatPictureDataUri(keys[index], result.value),
-      );
-    }
-  });
-  return dataUris;
+  return new Map(compact(entries));
 }
 
 export function loadHandoutContent(
   routine: Routine,
   workbookHtml: string,
 ): AppThunk<Promise<LoadedHandoutContent>> {
-  return async (_dispatch, getState, {services: {files}}) => {
+  return async (dispatch, getState) => {
     const {moves} = getState();
     const pictureNames = listPictureNames(workbookHtml);
     const coverPaths = uniq(
       compact(listUsedMoves({routine, moves}).map(({move}) => move.coverPath)),
     );
     const [pictureUris, coverUris] = await Promise.all([
-      readDataUris(files, pictureNames, getMediaPath),
-      readDataUris(files, coverPaths, path => path),
+      readDataUris(dispatch, pictureNames),
+      readDataUris(dispatch, coverPaths),
     ]);
     return {
       routine,

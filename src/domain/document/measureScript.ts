@@ -45,7 +45,8 @@ function findFirstIndexBelow(graphemes, thresholdPx) {
 
 function measureLines(element) {
   const {top, height} = element.getBoundingClientRect();
-  const lineCount = Math.round(height / parseFloat(getComputedStyle(element).lineHeight));
+  const {lineHeight, direction} = getComputedStyle(element);
+  const lineCount = Math.round(height / parseFloat(lineHeight));
   const lineHeightPx = height / lineCount;
   const graphemes = listGraphemes(element);
   const lineOffsets = [0];
@@ -53,7 +54,7 @@ function measureLines(element) {
     const lineMiddlePx = top + (lineIndex + 0.5) * lineHeightPx;
     lineOffsets.push(graphemes[findFirstIndexBelow(graphemes, lineMiddlePx)].offset);
   }
-  return {lineOffsets, lineHeightPx};
+  return {lineOffsets, lineHeightPx, direction};
 }
 
 function getHeightPx(element) {
@@ -62,7 +63,9 @@ function getHeightPx(element) {
 
 function measureBlock(block) {
   const textElement = block.querySelector('.${TEXT_CLASS}');
-  const lines = textElement ? measureLines(textElement) : {lineOffsets: [], lineHeightPx: 0};
+  const lines = textElement
+    ? measureLines(textElement)
+    : {lineOffsets: [], lineHeightPx: 0, direction: 'auto'};
   return {heightPx: getHeightPx(block), ...lines};
 }
 

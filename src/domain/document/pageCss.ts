@@ -36,6 +36,7 @@ h1, h2, h3, h4, h5, b, strong { font-weight: 600; }
 .page + .page { break-before: page; }
 header, footer { display: flex; justify-content: space-between; gap: 24px; font-size: 10px; line-height: 16px; }
 header { padding-bottom: 12px; }
+header span { flex: none; max-width: 50%; }
 footer { padding-top: 10px; color: ${PRINT_COLORS.textMuted}; }
 .page-number { flex: 0 0 120px; text-align: right; }
 main { min-height: ${bodyHeightPx}px; }

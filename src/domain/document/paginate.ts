@@ -97,6 +97,7 @@ export function paginateBlocks(
         block.sliceHtml(
           lineOffsets[lineIndex],
           lineOffsets[lineIndex + lineCount] ?? Infinity,
+          measurement.direction,
         ),
         getSliceHeightPx(measurement, lineCount),
       );

@@ -1,5 +1,5 @@
 import escape from 'lodash/escape';
-import type {DocumentBlock} from './types';
+import type {DocumentBlock, TextDirection} from './types';
 
 /** The class of the element whose lines are measured. */
 export const TEXT_CLASS = 'text';
@@ -44,12 +44,16 @@ export function createTextBlock(
   runs: readonly TextRun[],
   wrapHtml: (textHtml: string, isContinuation: boolean) => string,
 ): DocumentBlock {
-  function sliceHtml(startOffset: number, endOffset: number): string {
+  function sliceHtml(
+    startOffset: number,
+    endOffset: number,
+    direction: TextDirection,
+  ): string {
     const content = renderRuns(runs, startOffset, endOffset) || '<br>';
     return wrapHtml(
-      `<div class="${TEXT_CLASS}" dir="auto">${content}</div>`,
+      `<div class="${TEXT_CLASS}" dir="${direction}">${content}</div>`,
       startOffset > 0,
     );
   }
-  return {html: sliceHtml(0, Infinity), sliceHtml};
+  return {html: sliceHtml(0, Infinity, 'auto'), sliceHtml};
 }

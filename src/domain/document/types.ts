@@ -14,6 +14,8 @@ export interface PageSize {
   heightPt: number;
 }
 
+export type TextDirection = 'ltr' | 'rtl' | 'auto';
+
 /** The unit of pagination. Without `sliceHtml`, it must fit on one page. */
 export interface DocumentBlock {
   /** Trusted markup, in which all user text is escaped. */
@@ -25,7 +27,11 @@ export interface DocumentBlock {
   /** Printed above the block when it opens a page, such as a table header. */
   continuationHeader?: DocumentBlock;
   /** Allows a page break between lines. See `createTextBlock`. */
-  sliceHtml?(startOffset: number, endOffset: number): string;
+  sliceHtml?(
+    startOffset: number,
+    endOffset: number,
+    direction: TextDirection,
+  ): string;
 }
 
 export interface PrintDocument {
@@ -48,6 +54,8 @@ export interface BlockMeasurement {
   /** The text offset of each line of a text block. Empty for other blocks. */
   lineOffsets: number[];
   lineHeightPx: number;
+  /** Of the whole text, since a slice may begin in another script. */
+  direction: TextDirection;
 }
 
 export interface DocumentMeasurement {

@@ -97,5 +97,19 @@ test('a slice of a text block keeps its formatting and escaping', () => {
     [{text: '5 & '}, {text: '6 <7>', tagNames: ['em', 'u']}],
     html => html,
   );
-  expect(block.sliceHtml(2, 7)).toContain('>&amp; <em><u>6 &lt;</u></em><');
+  expect(block.sliceHtml(2, 7, 'ltr')).toContain(
+    '>&amp; <em><u>6 &lt;</u></em><',
+  );
+});
+
+test("every slice keeps its paragraph's direction", () => {
+  const block = createTextBlock([{text: 'abcdefخطوة'}], html => html);
+  const measurement = {
+    heightPx: 10,
+    lineOffsets: range(10),
+    lineHeightPx: 1,
+    direction: 'ltr',
+  };
+  const pages = paginateBlocks([block], () => measurement, PAGE_HEIGHT_PX);
+  expect(pages[1][0]).toContain('dir="ltr">خطوة');
 });

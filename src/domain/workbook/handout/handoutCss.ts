@@ -30,6 +30,7 @@ h2 { padding: 22px 0 4px; font-size: 18px; line-height: 26px; }
 .cell { min-height: 36px; padding: 3px 4px; border-left: 1px solid ${rule}; }
 .silent { background: ${fill}; }
 .missing { border-left: 1px solid ${rule}; background: ${highlight}; }
+.missing + .missing { border-left: 0; }
 .cell i { color: ${textMuted}; font-size: 9px; }
 .cue { display: inline-block; padding: 0 3px; font-size: 10px; border-radius: 3px; background: ${text}; color: ${paper}; }
 .clip { min-height: 16px; margin: 0 2px 2px 0; padding: 1px 5px; border-left: 3px solid ${text}; background: ${fill}; font-size: 10px; font-weight: 600; }

@@ -69,7 +69,7 @@ function renderClipLines(
       const className = span.isContinuation ? 'clip continuation' : 'clip';
       const columns = `grid-column: ${span.startColumn + 1} / ${span.endColumn + 1}`;
       const nameHtml = span.hasOverflow
-        ? ''
+        ? '↓'
         : `<bdi>${escape(span.name)}</bdi>`;
       return `<div class="${className}" style="${columns}">${nameHtml}</div>`;
     });

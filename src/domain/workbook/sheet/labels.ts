@@ -27,6 +27,15 @@ export function formatPositionLabel(
   return step ? `${rowLabel} · ${step.label}` : rowLabel;
 }
 
+/** Labels an item at `position`, adding `atMs` where there is no step. */
+export function formatItemLabel(
+  position: SheetPosition,
+  atMs: number,
+  t: TFunction,
+): string {
+  return `${formatRowLabel(position.row, t)} · ${formatStepLabel(position.step, atMs)}`;
+}
+
 /** "Eight 5 · 3&" for the step nearest `atMs`, or "Rest · 0:03". */
 export function formatCountLabel(
   routine: RoutineTiming,
@@ -34,8 +43,7 @@ export function formatCountLabel(
   t: TFunction,
 ): string {
   const position = findNearestPosition(getSheetGrid(routine), atMs);
-  const label = formatPositionLabel(position, t);
-  return position.step ? label : `${label} · ${formatDuration(atMs)}`;
+  return formatItemLabel(position, atMs, t);
 }
 
 /** The stored name, "Rest", or "Section 2" for the second counted section. */

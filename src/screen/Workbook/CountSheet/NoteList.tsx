@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../../components';
 import {getCueText} from '../../../domain/routine/labels';
 import {
-  formatPositionLabel,
+  formatItemLabel,
   formatStepLabel,
 } from '../../../domain/workbook/sheet/labels';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../utils/sizes';
@@ -23,7 +23,7 @@ export function NoteList({
         <View key={note.id} style={styles.item}>
           <Touchable
             aria-label={t('countSheet.playFrom', {
-              position: formatPositionLabel({row, step}, t),
+              position: formatItemLabel({row, step}, note.atMs, t),
             })}
             onPress={() => actions.playFrom(step?.atMs ?? note.atMs)}
             style={styles.target}>
@@ -46,7 +46,7 @@ export function NoteList({
         <Touchable
           key={cue.id}
           aria-label={t('countSheet.cue', {
-            position: formatPositionLabel({row, step}, t),
+            position: formatItemLabel({row, step}, cue.atMs, t),
             text: getCueText(cue, t),
           })}
           onPress={() => actions.playFrom(cue.atMs)}

@@ -21,7 +21,11 @@ export function SectionHeading({
   const {t} = useTranslation();
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="heading" style={styles.name}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        style={styles.name}>
         {formatSectionName(grid, sectionIndex, t)}
       </AppText>
       <AppText variant="caption" tone="textMuted">

@@ -57,7 +57,10 @@ export function SheetHeader({routine}: {routine: Routine}): ReactElement {
             <View
               style={[styles.swatch, {backgroundColor: palette.chart[track]}]}
             />
-            <AppText variant="caption" style={styles.trackName}>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              style={styles.trackName}>
               {name}
             </AppText>
           </View>
