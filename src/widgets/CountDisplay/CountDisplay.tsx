@@ -10,6 +10,8 @@ import {Syllables} from './Syllables';
 import {useDisplayedCount} from './useDisplayedCount';
 
 const NUMERAL_SIZES = {large: 148, compact: 40};
+/** Leaves room for the syllables beside counts of 10 and above. */
+const TWO_DIGIT_SCALE = 0.8;
 
 interface CountDisplayProps {
   clock: Clock;
@@ -33,6 +35,7 @@ function CountDisplayView({
     0,
     ...sections.map(section => section.beatsPerCount),
   );
+  const fontSize = numeralSize * (maxCount < 10 ? 1 : TWO_DIGIT_SCALE);
   const subdivisions = uniq(
     sections.map(section => section.subdivision),
   ).filter(subdivision => subdivision !== 'none');
@@ -40,7 +43,7 @@ function CountDisplayView({
     <Syllables
       count={count}
       subdivisions={subdivisions}
-      fontSize={Math.round(numeralSize * (isLarge ? 0.3 : 0.4))}
+      fontSize={Math.round(fontSize * (isLarge ? 0.3 : 0.4))}
     />
   );
 
@@ -48,7 +51,7 @@ function CountDisplayView({
     <View
       testID="count-display"
       style={[styles.row, isLarge && styles.large, style]}>
-      <Numeral count={count} maxCount={maxCount} fontSize={numeralSize} />
+      <Numeral count={count} maxCount={maxCount} fontSize={fontSize} />
       {!isLarge && syllables}
       <CountDetails
         clock={clock}
