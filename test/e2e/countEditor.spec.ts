@@ -75,7 +75,10 @@ test('an imported clip gets its counts and waveform, even when saved at once', a
     .poll(async () => (await readStoredState(page)).moves[id])
     .toMatchObject({
       countSource: 'detected',
-      sections: [{kind: 'rest'}, {bpm: expect.closeTo(100, 0)}],
+      sections: [
+        {kind: 'rest'},
+        {bpm: expect.closeTo(100, 0), startMs: expect.closeTo(1350, -2)},
+      ],
     });
   expect(await listStoredFiles(page, 'waveforms')).toHaveLength(1);
 });

@@ -18,7 +18,6 @@ import {
   getMoveRange,
   getMoveSource,
   getRoutineSource,
-  Scrubber,
   usePlayback,
   type PlaybackSource,
   type TimeRange,
@@ -26,6 +25,7 @@ import {
 import {useWaveformPeaks} from '../../widgets/Waveform';
 import {BeatStrip} from './monitor/BeatStrip';
 import {Monitor} from './monitor/Monitor';
+import {Overview} from './monitor/Overview';
 import {TransportButtons} from './monitor/TransportButtons';
 import {TapPad} from './TapPad';
 import {ToolPanel} from './tools/ToolPanel';
@@ -111,7 +111,7 @@ export function CountEditor({
             />
           </Monitor>
           <BeatStrip {...waveformProps} height={isTall ? 104 : 68} />
-          <Scrubber playback={playback} />
+          <Overview {...waveformProps} />
         </View>
         <View style={[styles.toolPane, isLandscape && styles.half]}>
           <ToolPanel
