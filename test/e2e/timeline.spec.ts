@@ -165,3 +165,13 @@ test('the timeline has no accessibility violations', async ({page}) => {
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test('a new cue is scrolled into view on a short screen', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await launchTimeline(page);
+
+  await getButton(page, 'Add cue').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Cue Beat Drop/)).toBeInViewport({ratio: 0.9});
+});

@@ -19,6 +19,7 @@ export const timeline = {
   rows: {sections: 'Tempo', music: 'Music', cues: 'Cues'},
   hints: {
     noClips: 'Moves you add land at the playhead',
+    emptyTrack: 'Empty',
     noCues: 'Cues flash on screen as you dance',
     cuesLocked: 'With Pro, cues flash as you dance',
     select:

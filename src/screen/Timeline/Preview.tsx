@@ -91,8 +91,6 @@ export function Preview({
             style={styles.fill}
           />
         )}
-        <CueFlash clock={clock} cues={routine.cues} size="compact" />
-        <MediaPlayer playback={playback} style={styles.musicPlayer} />
       </View>
       <View style={[styles.countRow, isSideBySide && styles.besidePicture]}>
         <CountDisplay
@@ -103,6 +101,8 @@ export function Preview({
         />
         <TimeReadout clock={clock} durationMs={routine.musicDurationMs} />
       </View>
+      <CueFlash clock={clock} cues={routine.cues} size="compact" />
+      <MediaPlayer playback={playback} style={styles.musicPlayer} />
       <View style={styles.notices}>
         {musicImport.isBusy ? (
           <Card>

@@ -44,7 +44,11 @@ export function SelectionBar(props: ToolsProps): ReactElement {
           style={styles.name}>
           {cue ? getCueText(cue, t) : moveName}
         </AppText>
-        <AppText variant="caption" tone="accent" maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="caption"
+          tone="accent"
+          maxFontSizeMultiplier={1.2}
+          style={styles.timing}>
           {describeTiming(props.routine, item, t)}
         </AppText>
       </View>
@@ -69,4 +73,5 @@ const useStyles = createStylesHook(palette => ({
     paddingHorizontal: SPACING.md,
   },
   name: {flexShrink: 1},
+  timing: {flexShrink: 0},
 }));

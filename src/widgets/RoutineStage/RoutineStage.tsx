@@ -20,7 +20,7 @@ import {StageCaptions} from './StageCaptions';
 import {StageCard} from './StageCard';
 
 /** Scenes switch early by the time that a render and a player's start take. */
-const SWITCH_LEAD_MS = 30;
+const SWITCH_LEAD_MS = 45;
 const MIN_CAPTIONED_SIZE = {width: 180, height: 96};
 
 interface RoutineStageProps {

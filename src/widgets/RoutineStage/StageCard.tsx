@@ -4,6 +4,8 @@ import {AppText, Icon, type IconName} from '../../components';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {SPACING} from '../../utils/sizes';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface StageCardProps {
   icon: IconName;
   title: string;
@@ -19,13 +21,15 @@ export function StageCard({
   isCompact,
 }: StageCardProps): ReactElement {
   const styles = useStyles();
+  const titleVariant =
+    title.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'title';
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !isCompact && styles.aboveCaptions]}>
       {!isCompact && <Icon name={icon} size={28} tone="accent" />}
       <AppText
-        variant={isCompact ? 'caption' : 'title'}
+        variant={isCompact ? 'caption' : titleVariant}
         align="center"
-        numberOfLines={2}
+        numberOfLines={isCompact ? 3 : 2}
         maxFontSizeMultiplier={1.2}>
         {title}
       </AppText>
@@ -52,4 +56,5 @@ const useStyles = createStylesHook(palette => ({
     paddingHorizontal: SPACING.sm,
     backgroundColor: palette.surface,
   },
+  aboveCaptions: {paddingBottom: SPACING.xl},
 }));

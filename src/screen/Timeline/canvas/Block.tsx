@@ -15,9 +15,23 @@ import {LANE_INSET} from './layout';
 import {getSpanStyle, getSpanWidth} from './TimeLayer';
 import type {TimeAxis} from './useRenderWindow';
 
-const MIN_LABELLED_WIDTH = 30;
-const MIN_DETAILED_WIDTH = 120;
 const MAX_LABEL_WIDTH = 240;
+
+const DETAIL_LEVELS = [
+  {detail: 'full', minWidth: 120},
+  {detail: 'twoLines', minWidth: 60},
+  {detail: 'oneLine', minWidth: 30},
+] as const;
+
+type BlockDetail = (typeof DETAIL_LEVELS)[number]['detail'] | 'none';
+
+/** A block takes this instead of the zoom, so most zoom steps do not render it. */
+export function getBlockDetail(span: TimeSpan, zoomLevel: number): BlockDetail {
+  const width = getSpanWidth(span, zoomLevel);
+  return (
+    DETAIL_LEVELS.find(({minWidth}) => width >= minWidth)?.detail ?? 'none'
+  );
+}
 
 interface StickyLabelProps extends TimeSpan {
   axis: TimeAxis;
@@ -59,7 +73,7 @@ export interface BlockPlacement {
   /** The part of the block that is inside the render window. */
   mountedStartMs: number;
   mountedEndMs: number;
-  zoomLevel: number;
+  detail: BlockDetail;
   axis: TimeAxis;
 }
 
@@ -77,10 +91,9 @@ interface BlockProps extends TimeSpan, BlockPlacement {
 
 /** A section, clip or cue, labelled in as much detail as its width allows. */
 export function Block(props: BlockProps): ReactElement {
-  const {startMs, endMs, title, subtitle, tone, move, axis, onPress} = props;
-  const width = getSpanWidth({startMs, endMs}, props.zoomLevel);
+  const {startMs, endMs, title, subtitle, tone, move, detail, axis, onPress} =
+    props;
   const rowStyle = {top: props.top, height: props.height};
-  const isDetailed = width >= MIN_DETAILED_WIDTH;
   return (
     <>
       <Touchable
@@ -94,18 +107,18 @@ export function Block(props: BlockProps): ReactElement {
           rowStyle,
         ]}>
         <View style={[styles.fill, {backgroundColor: props.color}]}>
-          {!isDetailed && width >= MIN_LABELLED_WIDTH && (
+          {(detail === 'oneLine' || detail === 'twoLines') && (
             <CanvasText
               variant="label"
               tone={tone}
-              numberOfLines={width < 2 * MIN_LABELLED_WIDTH ? 1 : 2}
+              numberOfLines={detail === 'oneLine' ? 1 : 2}
               style={styles.compactTitle}>
               {title}
             </CanvasText>
           )}
         </View>
       </Touchable>
-      {isDetailed && (
+      {detail === 'full' && (
         <StickyLabel
           startMs={startMs}
           endMs={endMs}

@@ -30,7 +30,9 @@ export function LaneBackgrounds({
     if (lane !== cueLane) {
       return routine.clips.some(clip => clip.track === lane)
         ? ''
-        : t('timeline.hints.noClips');
+        : t(
+            lane === 0 ? 'timeline.hints.noClips' : 'timeline.hints.emptyTrack',
+          );
     }
     return routine.cues.length > 0
       ? ''

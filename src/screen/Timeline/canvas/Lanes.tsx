@@ -11,7 +11,7 @@ import {
 } from '../../../domain/routine/laneItems';
 import type {Routine, TimeSpan} from '../../../domain/routine/types';
 import {doSpansOverlap} from '../../../domain/routine/validateTimeline';
-import type {BlockPlacement} from './Block';
+import {getBlockDetail, type BlockPlacement} from './Block';
 import {DragReadout} from './DragReadout';
 import {ClipBlock, CueBlock, SectionBlock} from './ItemBlocks';
 import {LaneBackgrounds} from './LaneBackgrounds';
@@ -107,7 +107,7 @@ export function Lanes({
     return {
       mountedStartMs: Math.max(startMs, renderWindow.startMs),
       mountedEndMs: Math.min(endMs, renderWindow.endMs),
-      zoomLevel: renderWindow.zoomLevel,
+      detail: getBlockDetail({startMs, endMs}, renderWindow.zoomLevel),
       axis,
     };
   }

@@ -16,6 +16,7 @@ export function useRevealLane(lane: number): RevealProps {
       const minOffset = getLaneTop(lane + 1) - height;
       ref.current?.scrollTo({
         y: clamp(offsetRef.current, minOffset, getLaneTop(lane)),
+        animated: false,
       });
     }
   }, [height, lane]);
