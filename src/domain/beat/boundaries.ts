@@ -50,7 +50,7 @@ function* measureSimilarities(
   const levels = beats.map(beat =>
     Math.max(
       0,
-      ...sliceAmplitudes(amplitudes, getAttackFrame(beat), beat.period),
+      ...sliceAmplitudes(amplitudes, beat.frame - 1, 0.75 * beat.period),
     ),
   );
   const minLevel = AUDIBLE_RATIO * mean(levels.slice(0, referenceCount));

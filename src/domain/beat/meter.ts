@@ -1,5 +1,6 @@
 import mean from 'lodash/mean';
 import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
 import {measureChordChange} from './chroma';
 import {mapIndexes, mapTasks, type Task} from './task';
 import type {AudioFeatures, Beat, BeatRun} from './types';
@@ -8,6 +9,7 @@ import {
   computeDotProduct,
   findMaxIndex,
   interpolateAt,
+  type Vector,
 } from './vector';
 
 export interface Meter {
@@ -47,16 +49,18 @@ const DOWNBEAT_CUES: DownbeatCue[] = [
   {weight: 0.5, measure: (features, beat) => measureHarmony(features, beat, 2)},
   {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 4)},
   // Kick and bass mark the downbeat; the snare marks the beats beside it.
-  {weight: 0.75, measure: ({onsets}, beat) => measureAttack(onsets.low, beat)},
+  {weight: 0.6, measure: ({onsets}, beat) => measureAttack(onsets.low, beat)},
   {
     weight: -0.25,
     measure: ({onsets}, beat) => measureAttack(onsets.high, beat),
   },
 ];
 
-/** A waltz is rare, so it needs four bars and a clearly stronger accent. */
+/** A waltz is rare, so it needs four bars and twice the contrast. */
 const MIN_WALTZ_BEATS = 12;
 const WALTZ_RATIO = 2;
+/** Music tends to start on a downbeat. The bonus fades as beats add evidence. */
+const START_BONUS = 4;
 /** A run's first downbeat is its 1 unless the other bars' accent is this much stronger. */
 const PHRASE_MARGIN = 0.5;
 
@@ -71,46 +75,71 @@ function standardize(values: readonly (number | null)[]): number[] {
 }
 
 /** The mean accent at each position of a cycle of `cycleLength` beats. */
-function averageByPosition(
-  accents: Float32Array,
-  cycleLength: number,
-): number[] {
+function averageByPosition(accents: Vector, cycleLength: number): number[] {
   return range(cycleLength).map(position => {
-    const indexes = range(position, accents.length, cycleLength);
-    return indexes.length > 0 ? mean(indexes.map(index => accents[index])) : 0;
+    let total = 0;
+    let count = 0;
+    for (let index = position; index < accents.length; index += cycleLength) {
+      total += accents[index];
+      count += 1;
+    }
+    return count > 0 ? total / count : 0;
   });
 }
 
-export function* findMeter(features: AudioFeatures, run: BeatRun): Task<Meter> {
-  const accents = new Float32Array(run.length);
-  yield* mapTasks(DOWNBEAT_CUES, function* ({weight, measure}) {
-    const values = yield* mapIndexes(run.length, 100, index =>
-      measure(features, run[index]),
+function chooseBeatsPerBar(cues: readonly number[][]): number {
+  const measureContrast = (beatsPerBar: number): number =>
+    sumBy(cues, cue =>
+      mean(averageByPosition(cue, beatsPerBar).map(accent => accent ** 2)),
     );
-    addScaled(accents, standardize(values), weight);
-    yield 1;
-  });
-  const triple = averageByPosition(accents, 3);
-  const quadruple = averageByPosition(accents, 4);
-  const isWaltz =
-    run.length >= MIN_WALTZ_BEATS &&
-    Math.max(...triple) > WALTZ_RATIO * Math.max(...quadruple);
-  const barAccents = isWaltz ? triple : quadruple;
-  const beatsPerBar = barAccents.length;
+  return cues[0].length >= MIN_WALTZ_BEATS &&
+    measureContrast(3) > WALTZ_RATIO * measureContrast(4)
+    ? 3
+    : 4;
+}
+
+function findFirstOneIndex(
+  accents: Float32Array,
+  beatsPerBar: number,
+  firstBeat: Beat,
+): number {
   // A recording that opens between two beats began while the music was playing.
-  const {frame, period} = run[0];
-  const hasMusicalStart = frame < period / 8 || frame > period;
-  if (hasMusicalStart) {
-    barAccents[0] += 2 / Math.sqrt(run.length);
+  const isMusicStart =
+    firstBeat.frame < firstBeat.period / 8 ||
+    firstBeat.frame > firstBeat.period;
+  const barAccents = averageByPosition(accents, beatsPerBar);
+  if (isMusicStart) {
+    barAccents[0] += START_BONUS / Math.sqrt(accents.length);
   }
   const downbeatIndex = findMaxIndex(barAccents);
+  if (isMusicStart && downbeatIndex <= 1) {
+    return downbeatIndex;
+  }
   const phraseAccents = averageByPosition(accents, 2 * beatsPerBar);
-  const isSecondBar =
-    !(hasMusicalStart && downbeatIndex <= 1) &&
-    phraseAccents[downbeatIndex + beatsPerBar] >
-      phraseAccents[downbeatIndex] + PHRASE_MARGIN;
+  const nextDownbeatIndex = downbeatIndex + beatsPerBar;
+  return phraseAccents[nextDownbeatIndex] >
+    phraseAccents[downbeatIndex] + PHRASE_MARGIN
+    ? nextDownbeatIndex
+    : downbeatIndex;
+}
+
+export function* findMeter(features: AudioFeatures, run: BeatRun): Task<Meter> {
+  const cues = yield* mapTasks(DOWNBEAT_CUES, function* ({measure}) {
+    return standardize(
+      yield* mapIndexes(run.length, 100, index =>
+        measure(features, run[index]),
+      ),
+    );
+  });
+  const accents = new Float32Array(run.length);
+  cues.forEach((cue, index) =>
+    addScaled(accents, cue, DOWNBEAT_CUES[index].weight),
+  );
+  yield 1;
+  const beatsPerBar = chooseBeatsPerBar(cues);
+  yield 1;
   return {
     beatsPerCount: 2 * beatsPerBar,
-    firstOneIndex: downbeatIndex + (isSecondBar ? beatsPerBar : 0),
+    firstOneIndex: findFirstOneIndex(accents, beatsPerBar, run[0]),
   };
 }

@@ -35,7 +35,9 @@ interface TempoRange extends HopRange {
 /** The states are `PERIODS`, then "no beat" between two unreachable states. */
 const NO_BEAT_STATE = PERIODS.length + 1;
 /** In salience per hop. Drift is cheap; a jump takes a few seconds of evidence. */
-const TEMPO_COSTS: TransitionCosts = {stepCosts: [0, 0.04], jumpCost: 0.4};
+const TEMPO_COSTS: TransitionCosts = {stepCosts: [0, 0.04], jumpCost: 0.3};
+/** About 2%, the drift of a live band. */
+const SAME_TEMPO_OCTAVES = 0.03;
 /** A tempo continues while it fits at least this well, relative to the best. */
 const CONTINUATION_RATIO = 0.65;
 
@@ -97,6 +99,10 @@ function* chooseTempos(
 
 /** True for a half-time verse or a cross-rhythm, where only the feel changes. */
 function isSameTempo(first: TempoRange, second: TempoRange): boolean {
+  const octaves = Math.log2(first.period / second.period);
+  if (Math.abs(octaves - Math.round(octaves)) < SAME_TEMPO_OCTAVES) {
+    return true;
+  }
   const [shorter, longer] = sortBy(
     [first, second],
     range => range.periodScales.length,

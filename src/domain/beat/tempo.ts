@@ -37,6 +37,16 @@ export function measureSalience(
   return (beat + twoBeats + bar) / 3;
 }
 
+/** A beat divides into halves or into thirds; a dotted beat seems to do both. */
+function measureSubdivision(
+  correlations: Float32Array,
+  period: number,
+): number {
+  const halves = interpolateAt(correlations, period / 2);
+  const thirds = interpolateAt(correlations, (2 * period) / 3);
+  return halves - Math.max(0, Math.min(halves, thirds));
+}
+
 /** True if `period` spans two beats of a fast waltz, against its bar lines. */
 function isHemiola(correlations: Float32Array, period: number): boolean {
   const getCorrelation = (beatCount: number): number =>
@@ -64,7 +74,7 @@ export function choosePeriod(correlations: Float32Array): number | undefined {
   return maxBy(peakPeriods, period => {
     const octaves = Math.log2(FRAMES_PER_MINUTE / period / PREFERRED_BPM);
     const subdivision =
-      interpolateAt(correlations, period / 2) / maxCorrelation;
+      measureSubdivision(correlations, period) / maxCorrelation;
     return (
       measureSalience(correlations, period) / maxSalience +
       SUBDIVISION_WEIGHT * subdivision -
