@@ -76,7 +76,7 @@ export const timeline = {
     'That step was skipped, to keep a change you made on another screen.',
   stage: {
     next: 'Next: {{name}}',
-    noMoves: 'No moves on this track',
+    noMoves: 'No moves yet',
     noMoreMoves: 'No more moves',
     pageLink: 'This video plays only on {{siteName}}',
     unplayable: "This video can't be played",
