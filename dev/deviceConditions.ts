@@ -12,6 +12,9 @@ export interface DeviceConditions {
   isMicrophoneDenied: boolean;
   isSpeechDenied: boolean;
   isHealthDenied: boolean;
+  isRecognizerMissing: boolean;
+  /** The content of the gesture zone. `camera` tracks the real picture. */
+  hand: 'camera' | 'none' | 'openPalm' | 'fist';
   plan: PlanId | 'none';
   purchaseOutcome: LocalAppStore['purchaseOutcome'];
 }
@@ -25,6 +28,8 @@ const DEFAULT_CONDITIONS: DeviceConditions = {
   isMicrophoneDenied: false,
   isSpeechDenied: false,
   isHealthDenied: false,
+  isRecognizerMissing: false,
+  hand: 'camera',
   plan: 'none',
   purchaseOutcome: 'accepted',
 };

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {requestReset} from '../firstLaunch';
 import {INSTALL_NAME} from '../install';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
+import {HandsFreeControls} from './HandsFreeControls';
 import './panel.css';
 
 /** The app in a phone-sized frame, beside the controls of the simulated phone. */
@@ -32,6 +33,7 @@ export function PreviewPage(): ReactElement {
         <ConditionCheckbox name="isMicrophoneDenied" label="Deny microphone" />
         <ConditionCheckbox name="isSpeechDenied" label="Deny speech" />
         <ConditionCheckbox name="isHealthDenied" label="Deny health" />
+        <HandsFreeControls />
         <h2>Store</h2>
         <ConditionSelect
           name="plan"

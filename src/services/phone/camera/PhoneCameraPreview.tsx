@@ -13,7 +13,9 @@ const DEVICE_TIMEOUT_MS = 5000;
 type OutputProps = Pick<
   CameraViewProps,
   | 'outputs'
+  | 'constraints'
   | 'mirrorMode'
+  | 'orientationSource'
   | 'torchMode'
   | 'allowBackgroundAudioPlayback'
   | 'enableNativeZoomGesture'
@@ -57,8 +59,6 @@ export function PhoneCameraPreview({
       resizeMode="cover"
       // Android's default surface cannot be layered or transformed.
       implementationMode="compatible"
-      // Follows gravity, so a landscape take is upright under rotation lock.
-      orientationSource="device"
       onConfigured={() => setConfigurationCount(count => count + 1)}
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}

@@ -59,6 +59,8 @@ export function PhoneRecordingCamera(
         isActive={isActive}
         outputs={[videoOutput]}
         mirrorMode="off"
+        // Follows gravity, so a landscape take is upright under rotation lock.
+        orientationSource="device"
         torchMode={torchMode}
         allowBackgroundAudioPlayback
         enableNativeZoomGesture

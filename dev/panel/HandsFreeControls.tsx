@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {SPEECH_CHANNEL_NAME} from '../speechChannel';
+import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
+
+const speechChannel = new BroadcastChannel(SPEECH_CHANNEL_NAME);
+
+export function HandsFreeControls(): ReactElement {
+  return (
+    <>
+      <h2>Hands-free</h2>
+      <form
+        action={formData => speechChannel.postMessage(formData.get('speech'))}>
+        <label>
+          Say
+          <input
+            type="text"
+            name="speech"
+            placeholder="play, then Enter"
+            size={16}
+          />
+        </label>
+      </form>
+      <ConditionCheckbox
+        name="isRecognizerMissing"
+        label="No on-device speech"
+      />
+      <ConditionSelect
+        name="hand"
+        label="Hand"
+        options={{
+          camera: 'From the camera',
+          none: 'No hand',
+          openPalm: 'Open palm',
+          fist: 'Fist',
+        }}
+      />
+    </>
+  );
+}

@@ -1,5 +1,0 @@
-import type {HandTrackingService} from '../../src/services/handTracking';
-
-export function createBrowserHandTracking(): HandTrackingService {
-  return {};
-}

@@ -1,3 +1,0 @@
-import type {HandTrackingService} from '../handTracking';
-
-export const phoneHandTracking: HandTrackingService = {};
