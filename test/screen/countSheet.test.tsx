@@ -2,7 +2,8 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openLibrary} from '../../src/core/persistence/openLibrary';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {buildCountNote} from '../support/classRoutine';
-import {openWorkbook, pressControl} from '../support/openWorkbook';
+import {pressButton} from '../support/interactions';
+import {openWorkbook} from '../support/openWorkbook';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
 
@@ -10,8 +11,7 @@ import {renderApp} from '../support/renderApp';
 async function renderCountSheet(countNotes = []) {
   const routine = buildRoutine({musicDurationMs: 8000, countNotes});
   const services = await renderApp({actions: [saveRoutine(routine)]});
-  await openWorkbook(routine.name);
-  await pressControl('Count sheet', 'tab');
+  await openWorkbook(routine.name, 'Count sheet');
   return async () =>
     (await openLibrary(services)).store.getState().routines[routine.id]
       .countNotes;
@@ -19,7 +19,7 @@ async function renderCountSheet(countNotes = []) {
 
 test("the keyboard's Next key saves the note and moves the same input on", async () => {
   const readNotes = await renderCountSheet();
-  await pressControl('Eight 1, count 8');
+  await pressButton('Eight 1, count 8');
   const input = screen.getByLabelText('Note for Eight 1 · 8');
 
   fireEvent.changeText(input, 'prep');
@@ -34,10 +34,10 @@ test("the keyboard's Next key saves the note and moves the same input on", async
 test('an emptied count note keeps its id for chips', async () => {
   const note = buildCountNote(500, 'kick');
   const readNotes = await renderCountSheet([note]);
-  await pressControl('Edit note: kick');
+  await pressButton('Edit note: kick');
 
   fireEvent.changeText(screen.getByDisplayValue('kick'), '');
-  await pressControl('Done');
+  await pressButton('Done');
 
   await waitFor(async () =>
     expect(await readNotes()).toEqual([{...note, text: ''}]),
@@ -46,7 +46,7 @@ test('an emptied count note keeps its id for chips', async () => {
 
 test('names the length limit when a note reaches it', async () => {
   await renderCountSheet();
-  await pressControl('Eight 1 0:00, write a note');
+  await pressButton('Eight 1 0:00, write a note');
 
   fireEvent.changeText(
     screen.getByLabelText('Note for Eight 1'),

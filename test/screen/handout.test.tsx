@@ -1,7 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
-import {openWorkbook, pressControl} from '../support/openWorkbook';
+import {pressButton} from '../support/interactions';
+import {openWorkbook} from '../support/openWorkbook';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
@@ -18,7 +19,7 @@ async function openHandout(plan = 'annual') {
   services.billing.appStore.subscription = createSubscription(plan);
   await renderApp({actions: [saveRoutine(routine)], services});
   await openWorkbook(routine.name);
-  await pressControl('Class PDF');
+  await pressButton('Class PDF');
   return services;
 }
 
@@ -40,7 +41,7 @@ test("shares the previewed file under the routine's name", async () => {
   await submitMeasurement();
   const {path} = (await screen.findByLabelText('PDF preview')).props;
 
-  await pressControl('Share PDF');
+  await pressButton('Share PDF');
 
   expect(path).toMatch(/^cache\/.*\/AC DC - class notes\.pdf$/);
   expect(share.shareFile).toHaveBeenCalledWith(path, 'application/pdf');
@@ -51,7 +52,7 @@ test('deletes a preview that was never shared', async () => {
   await submitMeasurement();
   const {path} = (await screen.findByLabelText('PDF preview')).props;
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   await waitFor(async () => expect(await files.getSizeBytes(path)).toBeNull());
 });
@@ -62,7 +63,7 @@ test('names a full disk, and tries again', async () => {
   await submitMeasurement();
   await screen.findByText('Not enough storage');
 
-  await pressControl('Try again');
+  await pressButton('Try again');
   await submitMeasurement();
 
   expect(await screen.findByLabelText('PDF preview')).toBeOnTheScreen();

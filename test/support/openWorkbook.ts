@@ -1,13 +1,9 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from './interactions';
 
-export async function pressControl(name, role = 'button') {
-  await userEvent.press(
-    await screen.findByRole(role, {name}, {timeout: 10_000}),
-  );
-}
-
-export async function openWorkbook(routineName) {
-  await pressControl('Routines', 'tab');
-  await userEvent.press(await screen.findByText(routineName));
-  await pressControl('Workbook');
+export async function openWorkbook(routineName, segment = 'Notes') {
+  fireEvent.press(screen.getByRole('tab', {name: 'Routines'}));
+  await pressButton(new RegExp(`^${routineName}`));
+  await pressButton('Workbook');
+  fireEvent.press(await screen.findByRole('tab', {name: segment}));
 }

@@ -7,8 +7,8 @@ import {updateRoutine} from '../slices/routines.slice';
 import type {AppThunk} from '../store';
 
 /**
- * Adds or replaces notes by id. An emptied count note is kept, because a chip
- * in the Workbook, its undo history or an earlier version may point to it.
+ * Adds notes or updates their text. An emptied count note is kept, because a
+ * chip in the Workbook, its undo history or an earlier version may point to it.
  */
 export function saveCountNotes(
   routineId: string,
@@ -19,9 +19,14 @@ export function saveCountNotes(
     if (!routine) {
       return;
     }
-    const notesById = new Map(
-      [...routine.countNotes, ...changedNotes].map(note => [note.id, note]),
-    );
+    const notesById = new Map(routine.countNotes.map(note => [note.id, note]));
+    for (const note of changedNotes) {
+      // A stored note keeps its time, which a count correction may have moved.
+      notesById.set(note.id, {
+        ...(notesById.get(note.id) ?? note),
+        text: note.text,
+      });
+    }
     const countNotes = [...notesById.values()].filter(
       note => note.scope === 'count' || note.text !== '',
     );
