@@ -13,10 +13,13 @@ import {
   type SetStateAction,
 } from 'react';
 import {ConfirmContext, type ConfirmOptions} from '../hooks/useConfirm';
+import {ThemeContext} from '../hooks/usePalette';
+import type {Theme} from '../utils/themes';
 import {ConfirmDialog} from './ConfirmDialog';
 
 interface ConfirmRequest {
   options: ConfirmOptions;
+  theme: Theme;
   resolve(isConfirmed: boolean): void;
 }
 
@@ -47,22 +50,24 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
   const [hostIds, setHostIds] = useState<string[]>([]);
 
   const requestConfirmation = useCallback(
-    (options: ConfirmOptions) =>
+    (options: ConfirmOptions, theme: Theme) =>
       new Promise<boolean>(resolve =>
-        setQueue(requests => [...requests, {options, resolve}]),
+        setQueue(requests => [...requests, {options, theme, resolve}]),
       ),
     [],
   );
 
   const request = queue.at(0);
   const dialog = request && (
-    <ConfirmDialog
-      {...request.options}
-      onAnswer={isConfirmed => {
-        setQueue(requests => without(requests, request));
-        request.resolve(isConfirmed);
-      }}
-    />
+    <ThemeContext value={request.theme}>
+      <ConfirmDialog
+        {...request.options}
+        onAnswer={isConfirmed => {
+          setQueue(requests => without(requests, request));
+          request.resolve(isConfirmed);
+        }}
+      />
+    </ThemeContext>
   );
 
   return (

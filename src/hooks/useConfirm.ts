@@ -1,4 +1,6 @@
-import {createContext, useContext} from 'react';
+import {createContext, useCallback, useContext} from 'react';
+import type {Theme} from '../utils/themes';
+import {ThemeContext} from './usePalette';
 
 export interface ConfirmOptions {
   title: string;
@@ -10,12 +12,19 @@ export interface ConfirmOptions {
 
 export type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
 
-export const ConfirmContext = createContext<RequestConfirmation | null>(null);
+export const ConfirmContext = createContext<
+  ((options: ConfirmOptions, theme: Theme) => Promise<boolean>) | null
+>(null);
 
+/** The dialog takes the caller's theme, so it is dark over a dark screen. */
 export function useConfirm(): RequestConfirmation {
+  const theme = useContext(ThemeContext);
   const requestConfirmation = useContext(ConfirmContext);
   if (!requestConfirmation) {
     throw new Error('useConfirm requires a ConfirmProvider');
   }
-  return requestConfirmation;
+  return useCallback(
+    options => requestConfirmation(options, theme),
+    [requestConfirmation, theme],
+  );
 }
