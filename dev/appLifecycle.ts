@@ -6,6 +6,7 @@ const EXTERNAL_CONDITIONS = [
   'isMicrophoneDenied',
   'isSpeechDenied',
   'isHealthDenied',
+  'isWatchUnsynced',
   'plan',
 ] as const;
 

@@ -12,6 +12,7 @@ export interface DeviceConditions {
   isMicrophoneDenied: boolean;
   isSpeechDenied: boolean;
   isHealthDenied: boolean;
+  isWatchUnsynced: boolean;
   isRecognizerMissing: boolean;
   /** The content of the gesture zone. `camera` tracks the real picture. */
   hand: 'camera' | 'none' | 'openPalm' | 'fist';
@@ -28,6 +29,7 @@ const DEFAULT_CONDITIONS: DeviceConditions = {
   isMicrophoneDenied: false,
   isSpeechDenied: false,
   isHealthDenied: false,
+  isWatchUnsynced: false,
   isRecognizerMissing: false,
   hand: 'camera',
   plan: 'none',

@@ -33,6 +33,7 @@ export function PreviewPage(): ReactElement {
         <ConditionCheckbox name="isMicrophoneDenied" label="Deny microphone" />
         <ConditionCheckbox name="isSpeechDenied" label="Deny speech" />
         <ConditionCheckbox name="isHealthDenied" label="Deny health" />
+        <ConditionCheckbox name="isWatchUnsynced" label="Watch not synced" />
         <HandsFreeControls />
         <h2>Store</h2>
         <ConditionSelect

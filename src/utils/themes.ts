@@ -40,6 +40,10 @@ export const FIXED_COLORS = {
   record: '#D91E2A',
   scrim: '#08060CB3',
   clear: '#08060C00',
+  gold: '#F2C14E',
+  silver: '#CBD0D8',
+  bronze: '#DDA070',
+  onMedal: '#2A1F0A',
 } as const;
 
 const DAYLIGHT: Palette = {

@@ -1,5 +1,8 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {PracticeSession} from '../../domain/progress/practice';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {
+  HealthReadings,
+  PracticeSession,
+} from '../../domain/progress/practice';
 import {putRecord, type Collection} from './collection';
 
 const initialState: Collection<PracticeSession> = {};
@@ -7,7 +10,18 @@ const initialState: Collection<PracticeSession> = {};
 export const practicesSlice = createSlice({
   name: 'practices',
   initialState,
-  reducers: {savePractice: putRecord<PracticeSession>},
+  reducers: {
+    savePractice: putRecord<PracticeSession>,
+    /** The payload is keyed by practice id. */
+    saveHealthReadings(
+      practices,
+      {payload}: PayloadAction<Record<string, HealthReadings>>,
+    ) {
+      for (const [practiceId, readings] of Object.entries(payload)) {
+        practices[practiceId].health = readings;
+      }
+    },
+  },
 });
 
-export const {savePractice} = practicesSlice.actions;
+export const {savePractice, saveHealthReadings} = practicesSlice.actions;

@@ -1,5 +1,0 @@
-import type {DatePickerService} from '../../src/services/datePicker';
-
-export function createBrowserDatePicker(): DatePickerService {
-  return {};
-}

@@ -1,3 +1,0 @@
-import type {DatePickerService} from '../datePicker';
-
-export const phoneDatePicker: DatePickerService = {};

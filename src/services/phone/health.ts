@@ -1,3 +1,0 @@
-import type {HealthService} from '../health';
-
-export const phoneHealth: HealthService = {};
