@@ -19,6 +19,9 @@ const STEP_COUNT = 24;
 const MATCH_RATIO = 0.5;
 /** A beat 26 dB below the music is silence. */
 const AUDIBLE_RATIO = 0.05;
+/** Music often stops on a half-bar fill, within 6 dB of its usual level. */
+const MAX_CLOSING_BEATS = 2;
+const LOUD_RATIO = 0.5;
 /** Sound with shallower pauses is sustained: neither speech nor a decay. */
 const MAX_SUSTAINED_PAUSE_DEPTH = 0.7;
 
@@ -40,30 +43,41 @@ function readBeatPattern({low, mid, high}: Onsets, beat: Beat): Float32Array {
 
 /** The similarity of each of `beats` to the first `referenceCount` of them. */
 function* measureSimilarities(
-  {onsets, amplitudes}: AudioFeatures,
+  onsets: Onsets,
   beats: readonly Beat[],
   referenceCount: number,
 ): Task<number[]> {
   const patterns = yield* mapIndexes(beats.length, 32, index =>
     readBeatPattern(onsets, beats[index]),
   );
-  const levels = beats.map(beat =>
-    Math.max(
-      0,
-      ...sliceAmplitudes(amplitudes, beat.frame - 1, 0.75 * beat.period),
-    ),
-  );
-  const minLevel = AUDIBLE_RATIO * mean(levels.slice(0, referenceCount));
   // Kick and snare alternate, so even and odd beats each have a template.
   const templates = range(2).map(() => new Float32Array(3 * STEP_COUNT));
   for (const index of range(referenceCount)) {
     addScaled(templates[index % 2], patterns[index]);
   }
   return patterns.map((pattern, index) =>
-    levels[index] > minLevel
-      ? computeCosineSimilarity(pattern, templates[index % 2])
-      : 0,
+    computeCosineSimilarity(pattern, templates[index % 2]),
   );
+}
+
+/** The peak level of each of `beats`, relative to the mean of `reference`. */
+function measureRelativeLevels(
+  amplitudes: readonly number[],
+  beats: readonly Beat[],
+  reference: readonly Beat[],
+): number[] {
+  const measureLevel = ({frame, period}: Beat): number =>
+    Math.max(0, ...sliceAmplitudes(amplitudes, frame - 1, 0.75 * period));
+  const referenceLevel = mean(reference.map(measureLevel));
+  return beats.map(beat => measureLevel(beat) / referenceLevel);
+}
+
+/** Counts the loud beats of a closing fill, after which `levels` fall silent. */
+function countClosingBeats(levels: readonly number[]): number {
+  const loudCount = levels.findIndex(level => level < LOUD_RATIO);
+  return loudCount <= MAX_CLOSING_BEATS && levels[loudCount] < AUDIBLE_RATIO
+    ? loudCount
+    : 0;
 }
 
 function extrapolateBeats(beats: readonly Beat[], beatCount: number): Beat[] {
@@ -114,19 +128,31 @@ function* refineEnd(features: AudioFeatures, run: BeatRun): Task<BeatRun> {
   );
 
   const similarities = yield* measureSimilarities(
-    features,
+    features.onsets,
     [...reference, ...candidates],
     reference.length,
   );
   const threshold = MATCH_RATIO * mean(similarities.slice(0, reference.length));
-  const candidateSimilarities = similarities.slice(reference.length);
+  const levels = measureRelativeLevels(
+    features.amplitudes,
+    candidates,
+    reference,
+  );
+  const candidateSimilarities = levels.map((level, index) =>
+    level > AUDIBLE_RATIO ? similarities[reference.length + index] : 0,
+  );
   const matchCount = findBestPrefixLength(candidateSimilarities, threshold);
   // The recording was cut during a break or a fill, so the count carries on.
   const endsInBreak =
     matchCount < candidates.length &&
     !extension.every(isInRecording) &&
     isSustained(features.amplitudes, candidates.slice(matchCount));
-  const accepted = endsInBreak ? candidates : candidates.slice(0, matchCount);
+  const accepted = endsInBreak
+    ? candidates
+    : candidates.slice(
+        0,
+        matchCount + countClosingBeats(levels.slice(matchCount)),
+      );
   return run
     .slice(0, trustedCount)
     .concat(

@@ -15,9 +15,11 @@ const DRONE_SALIENCE = 1;
 /** Played notes change the spectrum by more than this. */
 const MAX_DRONE_CHANGE = 0.15;
 /** 100 ms of amplitudes: a pause between words. */
-const PAUSE_LENGTH = 10;
+const PEAKS_PER_PAUSE = 10;
 /** Chance varies by this over the square root of the duration in seconds. */
 const CHANCE_SPREAD = 0.25;
+/** A few words can fall into a rhythm for a shorter time. */
+const MIN_SEGMENT_SECONDS = 3;
 
 /** From 0 for a level sound to 1 for one with a silent moment, as speech has. */
 export function measurePauseDepth(
@@ -27,7 +29,7 @@ export function measurePauseDepth(
 ): number {
   const levels = chunk(
     sliceAmplitudes(amplitudes, startFrame, frameCount),
-    PAUSE_LENGTH,
+    PEAKS_PER_PAUSE,
   ).map(mean);
   const meanLevel = mean(levels);
   return meanLevel > 0 ? 1 - Math.min(...levels) / meanLevel : 1;
@@ -59,5 +61,8 @@ export function isAboveChance(
 ): boolean {
   const seconds =
     (chanceSaliences.length * CORRELOGRAM_HOP_FRAMES) / FRAMES_PER_SECOND;
-  return salience > mean(chanceSaliences) + CHANCE_SPREAD / Math.sqrt(seconds);
+  return (
+    seconds >= MIN_SEGMENT_SECONDS &&
+    salience > mean(chanceSaliences) + CHANCE_SPREAD / Math.sqrt(seconds)
+  );
 }

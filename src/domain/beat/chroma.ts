@@ -16,6 +16,8 @@ const BIN_HZ = ANALYSIS_SAMPLE_RATE / DECIMATION_FACTOR / WINDOW_SIZE;
 /** A1 to C6 holds the fundamentals of bass lines and chords. */
 const MIN_PITCH_HZ = 55;
 const MAX_PITCH_HZ = 1047;
+/** Smaller changes are noise, and must not dominate a ratio. */
+const CHORD_CHANGE_FLOOR = 0.001;
 const FIRST_BIN = Math.round(MIN_PITCH_HZ / BIN_HZ);
 const PITCH_CLASSES = range(FIRST_BIN, MAX_PITCH_HZ / BIN_HZ).map(
   bin =>
@@ -94,7 +96,7 @@ export function measureChordChange(
   addScaled(after, before, -1);
   addScaled(before, interpolateRow(chroma, frame - spanFrames), -1);
   const similarity = computeCosineSimilarity(before, after);
-  return similarity > 0 ? Math.max(0, 1 - similarity) : 0;
+  return CHORD_CHANGE_FLOOR + (similarity > 0 ? 1 - similarity : 0);
 }
 
 /** The share of the spectrum that changes from hop to hop; near 0 for a held sound. */

@@ -1,14 +1,16 @@
+import maxBy from 'lodash/maxBy';
 import {refineBoundaries} from './boundaries';
 import {computeChroma} from './chroma';
 import {ANALYSIS_SAMPLE_RATE} from './constants';
 import {hasFullBar, joinRuns} from './joinRuns';
 import {findMeter} from './meter';
+import {choosePeriodFactor} from './octave';
 import {computeOnsets} from './onsets';
 import {computeCorrelogram} from './periodicity';
 import {alignToBeat} from './phase';
 import {trackPulse} from './pulse';
 import {buildSections} from './sections';
-import {findSegments} from './segments';
+import {findSegments, type Segment} from './segments';
 import {fitSteadySpans, type SteadySpan} from './steadySpans';
 import {mapTasks, scaleProgress, type Task} from './task';
 import type {AudioFeatures, BeatDetection, BeatRun} from './types';
@@ -17,10 +19,43 @@ import {measureAmplitudes, SILENCE_AMPLITUDE} from './waveformPeaks';
 /** In less time, even a fast bar does not repeat. */
 const MIN_DURATION_MS = 3000;
 
+function* trackBeats(
+  features: AudioFeatures,
+  segment: Segment,
+): Task<BeatRun[]> {
+  const pulses = yield* scaleProgress(
+    trackPulse(features.onsets.total, segment),
+    0,
+    0.5,
+  );
+  const alignmentTask = mapTasks(pulses.filter(hasFullBar), pulse =>
+    alignToBeat(features, pulse),
+  );
+  return yield* scaleProgress(alignmentTask, 0.5, 1);
+}
+
+/** Tracks `segment`, and again if its beats show that the tempo is half or double. */
+function* trackSegment(
+  features: AudioFeatures,
+  segment: Segment,
+): Task<BeatRun[]> {
+  const runs = yield* scaleProgress(trackBeats(features, segment), 0, 0.6);
+  const factorTask = choosePeriodFactor(
+    features,
+    segment,
+    maxBy(runs, run => run.length) ?? [],
+  );
+  const factor = yield* scaleProgress(factorTask, 0.6, 0.8);
+  if (factor === 1) {
+    return runs;
+  }
+  const correctedSegment = {...segment, period: factor * segment.period};
+  return yield* scaleProgress(trackBeats(features, correctedSegment), 0.8, 1);
+}
+
 function* findBeatRuns(features: AudioFeatures): Task<BeatRun[]> {
-  const envelope = features.onsets.total;
   const correlogram = yield* scaleProgress(
-    computeCorrelogram(envelope),
+    computeCorrelogram(features.onsets.total),
     0,
     0.25,
   );
@@ -29,15 +64,11 @@ function* findBeatRuns(features: AudioFeatures): Task<BeatRun[]> {
     0.25,
     0.5,
   );
-  const pulseTask = mapTasks(segments, segment =>
-    trackPulse(envelope, segment),
+  const trackingTask = mapTasks(segments, segment =>
+    trackSegment(features, segment),
   );
-  const pulses = yield* scaleProgress(pulseTask, 0.5, 0.7);
-  const alignmentTask = mapTasks(pulses.flat().filter(hasFullBar), pulse =>
-    alignToBeat(features, pulse),
-  );
-  const alignedRuns = yield* scaleProgress(alignmentTask, 0.7, 0.9);
-  const boundaryTask = mapTasks(alignedRuns, run =>
+  const trackedRuns = yield* scaleProgress(trackingTask, 0.5, 0.9);
+  const boundaryTask = mapTasks(trackedRuns.flat(), run =>
     refineBoundaries(features, run),
   );
   const runs = yield* scaleProgress(boundaryTask, 0.9, 0.95);

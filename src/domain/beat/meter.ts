@@ -1,16 +1,10 @@
 import mean from 'lodash/mean';
-import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import {measureChordChange} from './chroma';
+import {averageByPosition, measureAttack} from './pattern';
 import {mapIndexes, mapTasks, type Task} from './task';
 import type {AudioFeatures, Beat, BeatRun} from './types';
-import {
-  addScaled,
-  computeDotProduct,
-  findMaxIndex,
-  interpolateAt,
-  type Vector,
-} from './vector';
+import {addScaled, computeDotProduct, findMaxIndex} from './vector';
 
 export interface Meter {
   beatsPerCount: number;
@@ -21,14 +15,6 @@ export interface Meter {
 interface DownbeatCue {
   weight: number;
   measure(features: AudioFeatures, beat: Beat): number | null;
-}
-
-function measureAttack(envelope: Float32Array, {frame}: Beat): number {
-  return Math.max(
-    interpolateAt(envelope, frame - 1),
-    interpolateAt(envelope, frame),
-    interpolateAt(envelope, frame + 1),
-  );
 }
 
 /** Null near the recording's ends, where there is too little to compare. */
@@ -72,19 +58,6 @@ function standardize(values: readonly (number | null)[]): number[] {
     computeDotProduct(centered, centered) / values.length,
   );
   return deviation > 0 ? centered.map(value => value / deviation) : centered;
-}
-
-/** The mean accent at each position of a cycle of `cycleLength` beats. */
-function averageByPosition(accents: Vector, cycleLength: number): number[] {
-  return range(cycleLength).map(position => {
-    let total = 0;
-    let count = 0;
-    for (let index = position; index < accents.length; index += cycleLength) {
-      total += accents[index];
-      count += 1;
-    }
-    return count > 0 ? total / count : 0;
-  });
 }
 
 function chooseBeatsPerBar(cues: readonly number[][]): number {

@@ -31,7 +31,7 @@ const LAST_DRUM_BAND = 4;
 const LEVEL_FRAMES = 2 * FRAMES_PER_SECOND;
 /** Magnitudes under -80 dBFS are inaudible. */
 const MAGNITUDE_FLOOR = 1e-4;
-/** Swells slower than about half a second are dynamics, not attacks. */
+/** A swell longer than 0.4 s is dynamics, not an attack. */
 const TREND_RADIUS_FRAMES = 16;
 
 /** Bounds the first hit after a silence, whose recent level is near zero. */

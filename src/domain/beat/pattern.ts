@@ -1,6 +1,7 @@
+import range from 'lodash/range';
 import {forEachIndex, type Task} from './task';
 import type {Beat} from './types';
-import {addScaled, interpolateAt} from './vector';
+import {addScaled, interpolateAt, type Vector} from './vector';
 
 const MIN_SIMILARITY = 0.01;
 
@@ -41,4 +42,28 @@ export function* averagePatterns(
 /** The weight of a beat whose pattern has `similarity` to the typical one. */
 export function toWeight(similarity: number): number {
   return Math.max(MIN_SIMILARITY, similarity) ** 2;
+}
+
+export function measureAttack(envelope: Float32Array, {frame}: Beat): number {
+  return Math.max(
+    interpolateAt(envelope, frame - 1),
+    interpolateAt(envelope, frame),
+    interpolateAt(envelope, frame + 1),
+  );
+}
+
+/** The mean value at each position of a cycle of `cycleLength` beats. */
+export function averageByPosition(
+  values: Vector,
+  cycleLength: number,
+): number[] {
+  return range(cycleLength).map(position => {
+    let total = 0;
+    let count = 0;
+    for (let index = position; index < values.length; index += cycleLength) {
+      total += values[index];
+      count += 1;
+    }
+    return count > 0 ? total / count : 0;
+  });
 }

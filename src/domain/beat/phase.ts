@@ -21,7 +21,6 @@ const TRIPLET_STEPS = STEP_COUNT / 3;
 const MIN_PEAK_RATIO = 0.2;
 /** Smaller values are noise, and must not decide between two steps. */
 const DRUM_FLOOR = 0.2;
-const CHORD_CHANGE_FLOOR = 0.001;
 
 function* readGroove({onsets}: AudioFeatures, pulse: BeatRun): Task<Groove> {
   const [evenBeats, oddBeats, allBeats, drum] = yield* mapTasks(
@@ -69,7 +68,7 @@ function scoreStep(groove: Groove, step: number, chordChange: number): number {
   return (
     (allBeats[step] + backbeat + pickup) / Math.max(...allBeats) +
     Math.log(Math.max(0, drum[step]) + DRUM_FLOOR) +
-    Math.log(chordChange + CHORD_CHANGE_FLOOR)
+    Math.log(chordChange)
   );
 }
 

@@ -37,8 +37,10 @@ const PHASE_COSTS: TransitionCosts = {
 };
 /** A sudden move of over a tenth of a beat is a cut. */
 const MAX_DRIFT_STEPS = 4;
-/** About 20 ms: how exactly musicians place a syncopated note. */
-const SYNCOPATION_TOLERANCE_STEPS = 1.5;
+/** An eighth note and a sixteenth note. */
+const SYNCOPATION_STEPS = [STEP_COUNT / 2, STEP_COUNT / 4];
+/** How exactly musicians place a note, as a share of its length. */
+const SYNCOPATION_TOLERANCE = 0.12;
 /** One eight is steady enough to sum without alignment. */
 const BLOCKS_PER_EIGHT = 4;
 /** Below this share of the mean similarity, a block is a break, a fill or speech. */
@@ -64,12 +66,12 @@ function correlate(
 
 function* readBlocks(
   envelope: Float32Array,
-  {startFrame, endFrame, periods}: Segment,
+  {startFrame, endFrame, period: meanPeriod, periodScales}: Segment,
 ): Task<Block[]> {
   const blocks: Block[] = [];
   for (let frame = startFrame; frame < endFrame;) {
-    const period =
-      periods[Math.floor((frame - startFrame) / CORRELOGRAM_HOP_FRAMES)];
+    const hop = Math.floor((frame - startFrame) / CORRELOGRAM_HOP_FRAMES);
+    const period = meanPeriod * periodScales[hop];
     const pattern = readPattern(envelope, frame, period, STEP_COUNT);
     addScaled(
       pattern,
@@ -122,7 +124,7 @@ function* alignBlocks(
 }
 
 /**
- * The signed change of shift, in steps. An accent that moves by exact sixteenths
+ * The signed change of shift, in steps. An accent that moves by an exact note
  * is syncopation, so only the remainder counts, unless the music had stopped.
  */
 function getDrift(
@@ -132,11 +134,12 @@ function getDrift(
 ): number {
   const getRemainder = (divisor: number): number =>
     wrapIndex(toShift - fromShift + divisor / 2, divisor) - divisor / 2;
-  const sixteenthError = getRemainder(STEP_COUNT / 4);
-  return !followsBreak &&
-    Math.abs(sixteenthError) <= SYNCOPATION_TOLERANCE_STEPS
-    ? sixteenthError
-    : getRemainder(STEP_COUNT);
+  const noteSteps = SYNCOPATION_STEPS.find(
+    steps =>
+      !followsBreak &&
+      Math.abs(getRemainder(steps)) <= SYNCOPATION_TOLERANCE * steps,
+  );
+  return getRemainder(noteSteps ?? STEP_COUNT);
 }
 
 /** Lists the beats of `blocks`. An unreliable block keeps the previous shift. */
@@ -145,21 +148,22 @@ function* splitAtCuts(blocks: readonly AlignedBlock[]): Task<BeatRun[]> {
     RELIABLE_RATIO * meanBy(blocks, block => block.similarity);
   const runs: BeatRun[] = [[]];
   let followsBreak = false;
-  let shift =
+  let reliableShift =
     blocks.find(block => block.similarity >= minSimilarity)?.shift ?? 0;
+  let phaseSteps = reliableShift;
   yield* forEachIndex(blocks.length, 400, index => {
-    const {frame, period, similarity} = blocks[index];
+    const {frame, period, shift, similarity} = blocks[index];
     const isReliable = similarity >= minSimilarity;
-    const drift = isReliable
-      ? getDrift(shift, blocks[index].shift, followsBreak)
-      : 0;
-    followsBreak = !isReliable;
+    const drift = isReliable ? getDrift(reliableShift, shift, followsBreak) : 0;
+    // One unreliable block is a fill; a bar of them is a break.
+    followsBreak = !isReliable && blocks[index - 1]?.similarity < minSimilarity;
+    reliableShift = isReliable ? shift : reliableShift;
     if (Math.abs(drift) > MAX_DRIFT_STEPS) {
       runs.push([]);
     }
-    shift += drift;
+    phaseSteps += drift;
     const beat = {
-      frame: frame + (shift / STEP_COUNT) * period,
+      frame: frame + (phaseSteps / STEP_COUNT) * period,
       period,
       weight: toWeight(similarity),
     };

@@ -7,17 +7,15 @@ import {
   type Correlogram,
 } from './periodicity';
 import {mapIndexes, mapTasks, scaleProgress, type Task} from './task';
-import {choosePeriod, measureSalience, PERIODS} from './tempo';
+import {choosePeriod, listSaliences, measureSalience, PERIODS} from './tempo';
 import type {AudioFeatures} from './types';
 import {interpolateAt} from './vector';
 import {findBestPath, type TransitionCosts} from './viterbi';
 
 /** A stretch with no abrupt change of tempo. Its ends are accurate to a few seconds. */
-export interface Segment {
+export interface Segment extends TempoRange {
   startFrame: number;
   endFrame: number;
-  /** The beat period in each correlogram hop of the segment. */
-  periods: number[];
 }
 
 /** Consecutive correlogram hops. */
@@ -50,7 +48,7 @@ function findTempoPath(
   chanceSaliences: readonly number[],
 ): Task<number[]> {
   const getSaliences = (hop: number): number[] =>
-    PERIODS.map(period => measureSalience(correlogram[hop], period)).concat(
+    listSaliences(correlogram[hop]).concat(
       -Infinity,
       chanceSaliences[hop],
       -Infinity,
@@ -170,11 +168,11 @@ export function* findSegments(
       ),
     )
     .map(range => ({
+      ...range,
       startFrame: range.startHop * CORRELOGRAM_HOP_FRAMES,
       endFrame: Math.min(
         features.onsets.total.length,
         getEndHop(range) * CORRELOGRAM_HOP_FRAMES,
       ),
-      periods: range.periodScales.map(scale => scale * range.period),
     }));
 }

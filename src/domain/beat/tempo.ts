@@ -5,7 +5,7 @@ import {findPeakOffset, interpolateAt} from './vector';
 
 /** Dancers count a slower or faster pulse at double or half its rate. */
 const MIN_COUNTED_BPM = 58;
-const MAX_COUNTED_BPM = 192;
+const MAX_COUNTED_BPM = 188;
 /** Moves the lag of four beats by one frame. */
 const PERIOD_STEP = 0.25;
 /** The candidate beat periods, in frames. */
@@ -57,21 +57,24 @@ function isHemiola(correlations: Float32Array, period: number): boolean {
   );
 }
 
-/** Chooses the metrical level that dancers count, and returns its period. */
-export function choosePeriod(correlations: Float32Array): number | undefined {
-  const saliences = PERIODS.map(period =>
-    measureSalience(correlations, period),
-  );
-  const maxSalience = Math.max(...saliences);
+export function isCountable(period: number): boolean {
+  const bpm = FRAMES_PER_MINUTE / period;
+  return bpm >= MIN_COUNTED_BPM && bpm <= MAX_COUNTED_BPM;
+}
+
+export function listSaliences(correlations: Float32Array): number[] {
+  return PERIODS.map(period => measureSalience(correlations, period));
+}
+
+/** Creates a function that scores how likely dancers are to count a period. */
+export function createPeriodScorer(
+  correlations: Float32Array,
+): (period: number) => number {
+  const maxSalience = Math.max(...listSaliences(correlations));
   const maxCorrelation = Math.max(
     ...correlations.subarray(Math.floor(PERIODS[0])),
   );
-  const peakPeriods = PERIODS.flatMap((period, index) =>
-    saliences[index] > Math.max(0, saliences[index - 1], saliences[index + 1])
-      ? [period + PERIOD_STEP * findPeakOffset(saliences, index)]
-      : [],
-  );
-  return maxBy(peakPeriods, period => {
+  return period => {
     const octaves = Math.log2(FRAMES_PER_MINUTE / period / PREFERRED_BPM);
     const subdivision =
       measureSubdivision(correlations, period) / maxCorrelation;
@@ -81,5 +84,16 @@ export function choosePeriod(correlations: Float32Array): number | undefined {
       OCTAVE_COST * octaves ** 2 -
       (isHemiola(correlations, period) ? HEMIOLA_COST : 0)
     );
-  });
+  };
+}
+
+/** The best-scoring peak of salience, or undefined if there is no peak. */
+export function choosePeriod(correlations: Float32Array): number | undefined {
+  const saliences = listSaliences(correlations);
+  const peakPeriods = PERIODS.flatMap((period, index) =>
+    saliences[index] > Math.max(0, saliences[index - 1], saliences[index + 1])
+      ? [period + PERIOD_STEP * findPeakOffset(saliences, index)]
+      : [],
+  );
+  return maxBy(peakPeriods, createPeriodScorer(correlations));
 }

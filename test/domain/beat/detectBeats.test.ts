@@ -42,7 +42,7 @@ function matchCounted(startMs, bpm) {
 }
 
 describe('steady music', () => {
-  test.each([84.6, 97.35, 120, 127.5, 143.21])(
+  test.each([72, 84.6, 97.35, 120, 127.5, 143.21, 160])(
     'is one section at %d BPM',
     bpm => {
       const {sections} = runDetection(createMusic({bpm, beatCount: 48}));
@@ -176,6 +176,16 @@ describe('changes', () => {
       createSilence(4),
     );
     expect(sections).toMatchObject([matchCounted(0, 120), matchRest(16_000)]);
+  });
+
+  test('an accent that moves to the off-beat starts no section', () => {
+    const {sections} = runDetection(
+      createMusic({bpm: 120, beatCount: 48}),
+      createMusic({bpm: 119.6, beatCount: 24, skippedBeats: 0.5}),
+    );
+    expect(sections).toMatchObject([
+      {kind: 'counted', bpm: matchWithin(120, 0.2)},
+    ]);
   });
 
   test('a one-bar break is counted through', () => {
