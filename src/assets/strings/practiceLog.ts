@@ -2,10 +2,13 @@ export const practiceLog = {
   title: 'Practice summary',
   duration: 'Time practised',
   speed: 'Speed',
-  speedValue: '{{speed}}×',
-  heartRate: 'Average heart rate',
+  heartRate: 'Avg heart rate',
   heartRateUnit: 'BPM',
   calories: 'Calories',
   caloriesUnit: 'kcal',
-  referenceTypes: {move: 'Move', set: 'Set', routine: 'Routine'},
+  subtitle: {
+    move: 'Move · {{date}}',
+    set: 'Set · {{date}}',
+    routine: 'Routine · {{date}}',
+  },
 } as const;

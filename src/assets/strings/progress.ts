@@ -6,7 +6,6 @@ export const progress = {
   },
   minutes: '{{count}} min',
   underOneMinute: 'Under 1 min',
-  calories: '{{count}} kcal',
   streak: {
     current: 'Current streak',
     best: 'Best streak',
@@ -76,11 +75,13 @@ export const progress = {
     title: 'Insights',
     description:
       'Heart-rate zones, and monthly minutes and calories by routine',
+    locked: 'Insights are part of Pro',
     unlock: 'See plans',
     zonesTab: 'Heart rate',
     monthsTab: 'By month',
     movesAndSets: 'Moves and sets',
-    average: 'Average {{bpm}} BPM',
+    practiceDetails: '{{date}} · {{duration}} · average {{bpm}} BPM',
+    totalWithCalories: '{{duration}} · {{calories}} kcal',
     noPractice: 'No practice yet',
     noHeartRate: {
       title: 'No heart rate yet',
@@ -88,7 +89,6 @@ export const progress = {
         'Wear a watch while you practise, with health access turned on in Settings.',
     },
     zones: {
-      title: 'Your zones',
       warmUp: 'Warm-up',
       light: 'Light',
       moderate: 'Moderate',

@@ -157,3 +157,13 @@ export function isHealthReadDue(
     nowMs - Date.parse(health.settledAt) >= EMPTY_RETRY_INTERVAL_MS
   );
 }
+
+export type PracticeWithHeartRate = PracticeSession & {
+  health: Required<Pick<HealthReadings, 'avgHr' | 'minutesByHeartRateBand'>>;
+};
+
+export function hasHeartRate(
+  practice: PracticeSession,
+): practice is PracticeWithHeartRate {
+  return practice.health?.minutesByHeartRateBand !== undefined;
+}
