@@ -23,13 +23,14 @@ export interface MediaCollector {
 
 interface StateSource {
   getCurrentState(): RootState;
+  getPendingState(): RootState;
   getStoredState(): RootState;
 }
 
 /** Deletes only paths that it is given. It never sweeps a directory. */
 export function createMediaCollector(
   {files, keyValueStore}: Services,
-  {getCurrentState, getStoredState}: StateSource,
+  {getCurrentState, getPendingState, getStoredState}: StateSource,
 ): MediaCollector {
   const candidatePaths = new Set<string>();
   const leases = new Set<ReadonlySet<string>>();
@@ -45,7 +46,10 @@ export function createMediaCollector(
       return;
     }
     const isStored = getReferencedPaths(getStoredState()).has(path);
-    if (!isStored && getReferencedPaths(getCurrentState()).has(path)) {
+    const isAwaitingWrite =
+      getReferencedPaths(getCurrentState()).has(path) ||
+      getReferencedPaths(getPendingState()).has(path);
+    if (!isStored && isAwaitingWrite) {
       return;
     }
     // A stored path becomes a candidate again when its record releases it.

@@ -1,7 +1,8 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {normalizeName} from '../../domain/move/moveName';
 import {getRemainingQuota} from '../../domain/plan/access';
 import {assertFreeSpace} from '../media';
-import {commitAction} from '../persistence/confirmSaved';
+import {commitDerivedAction} from '../persistence/confirmSaved';
 import type {RootState} from '../rootReducer';
 import {selectIsPro} from '../slices/entitlement.slice';
 import {saveMove} from '../slices/moves.slice';
@@ -31,6 +32,28 @@ function hasUnsavedTake(
   );
 }
 
+/** Returns null once the draft is saved or discarded. */
+function createSaveAction(
+  state: RootState,
+  draftId: string,
+): UnknownAction | null {
+  const draft = state.moveDrafts[draftId];
+  if (!draft) {
+    return null;
+  }
+  const savedMove = state.moves[draftId];
+  if (!savedMove && selectMoveQuota(state) === 0) {
+    throw new MoveLimitError(`No move quota is left for draft ${draftId}`);
+  }
+  const timestamp = new Date().toISOString();
+  return saveMove({
+    ...draft,
+    name: normalizeName(draft.name),
+    createdAt: savedMove?.createdAt ?? timestamp,
+    updatedAt: timestamp,
+  });
+}
+
 /**
  * Replaces a draft with its move in one write. Keeps the draft when it rejects,
  * with `MoveLimitError`, `StorageFullError` or the storage engine's error.
@@ -43,25 +66,8 @@ export function commitMoveDraft(draftId: string): AppThunk<Promise<void>> {
     if (!getState().moveDrafts[draftId]?.coverPath) {
       await dispatch(refreshAutomaticCover(draftId));
     }
-    const state = getState();
-    const draft = state.moveDrafts[draftId];
-    if (!draft) {
-      return;
-    }
-    const savedMove = state.moves[draftId];
-    if (!savedMove && selectMoveQuota(state) === 0) {
-      throw new MoveLimitError(`No move quota is left for draft ${draftId}`);
-    }
-    const timestamp = new Date().toISOString();
     await dispatch(
-      commitAction(
-        saveMove({
-          ...draft,
-          name: normalizeName(draft.name),
-          createdAt: savedMove?.createdAt ?? timestamp,
-          updatedAt: timestamp,
-        }),
-      ),
+      commitDerivedAction(state => createSaveAction(state, draftId)),
     );
   };
 }

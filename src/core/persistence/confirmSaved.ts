@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {AppThunk} from '../store';
+import type {ActionFactory} from './types';
 
 export {StorageFullError} from './storageFull';
 
@@ -16,6 +17,17 @@ export function confirmSaved(): AppThunk<Promise<void>> {
  * write fails, it rejects, and the store never sees `action`.
  */
 export function commitAction(action: UnknownAction): AppThunk<Promise<void>> {
+  return commitDerivedAction(() => action);
+}
+
+/**
+ * Commits an action that copies from the state. `createAction` runs when the
+ * write starts, and again if the state changes before it ends, so the dispatched
+ * action never overwrites a newer change.
+ */
+export function commitDerivedAction(
+  createAction: ActionFactory,
+): AppThunk<Promise<void>> {
   return (_dispatch, _getState, {persistence}) =>
-    persistence.commitAction(action);
+    persistence.commitDerivedAction(createAction);
 }

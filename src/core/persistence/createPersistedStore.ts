@@ -1,4 +1,4 @@
-import {lruMemoize, type UnknownAction} from '@reduxjs/toolkit';
+import {lruMemoize} from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
 import pick from 'lodash/pick';
 import {shallowEqual} from 'react-redux';
@@ -12,7 +12,7 @@ import {SLICE_NAMES} from './format';
 import {createRecordWriter} from './recordWriter';
 import {writeSnapshot} from './snapshots';
 import {createTaskQueue} from './taskQueue';
-import type {Persistence, StoredLibrary} from './types';
+import type {ActionFactory, Persistence, StoredLibrary} from './types';
 
 export interface PersistedStore {
   store: AppStore;
@@ -33,7 +33,7 @@ export async function createPersistedStore(
   library: StoredLibrary,
 ): Promise<PersistedStore> {
   const writer = createRecordWriter(services, library);
-  // `commitAction` reduces before its write, and the dispatch reuses that result.
+  // A commit reduces before its write, and the dispatch reuses that result.
   const memoizedReducer = lruMemoize(rootReducer, shallowEqual);
   const enqueueWrite = createTaskQueue();
   const enqueueSnapshot = createTaskQueue();
@@ -52,10 +52,20 @@ export async function createPersistedStore(
     mediaCollector.collectMedia(releasedPaths);
   }
 
+  async function writeState(state: RootState): Promise<string[]> {
+    try {
+      return await writer.writeState(state);
+    } catch (error) {
+      // Collects the media that was kept only for this write.
+      mediaCollector.collectMedia([]);
+      throw error;
+    }
+  }
+
   function confirmSaved(): Promise<void> {
     return enqueueWrite(async () => {
       try {
-        completeWrite(await writer.writeState(store.getState()));
+        completeWrite(await writeState(store.getState()));
       } catch (error) {
         setWriteError(error as Error);
         throw error;
@@ -63,11 +73,19 @@ export async function createPersistedStore(
     });
   }
 
-  function commitAction(action: UnknownAction): Promise<void> {
+  function commitDerivedAction(createAction: ActionFactory): Promise<void> {
+    const getAction = lruMemoize(createAction);
     return enqueueWrite(async () => {
+      const action = getAction(store.getState());
+      if (!action) {
+        return;
+      }
       const nextState = memoizedReducer(getSlices(store.getState()), action);
-      const releasedPaths = await writer.writeState(nextState);
-      store.dispatch(action);
+      const releasedPaths = await writeState(nextState);
+      const latestAction = getAction(store.getState());
+      if (latestAction) {
+        store.dispatch(latestAction);
+      }
       completeWrite(releasedPaths);
     });
   }
@@ -85,7 +103,7 @@ export async function createPersistedStore(
 
   const persistence: Persistence = {
     confirmSaved,
-    commitAction,
+    commitDerivedAction,
     saveSnapshot,
     getWriteError: () => writeError,
     subscribeToWriteError(listener) {
@@ -102,6 +120,7 @@ export async function createPersistedStore(
   };
   const mediaCollector = createMediaCollector(services, {
     getCurrentState: () => store.getState(),
+    getPendingState: writer.getPendingState,
     getStoredState: writer.getStoredState,
   });
   const reducer = persistReducer(

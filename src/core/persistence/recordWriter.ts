@@ -13,6 +13,8 @@ export interface RecordWriter {
    * media paths that they no longer reference. Calls must not overlap.
    */
   writeState(state: RootState): Promise<string[]>;
+  /** The state that is being written or, between writes, the stored state. */
+  getPendingState(): RootState;
   getStoredState(): RootState;
   getRevision(): number;
 }
@@ -22,6 +24,7 @@ export function createRecordWriter(
   library: StoredLibrary,
 ): RecordWriter {
   let stored = library;
+  let pendingState: RootState | null = null;
 
   async function writeState(state: RootState): Promise<string[]> {
     const changes = diffStates(stored.state, state);
@@ -41,10 +44,13 @@ export function createRecordWriter(
     for (const path of releasedPaths) {
       entries[RELEASED_KEY_PREFIX + path] = 'true';
     }
+    pendingState = state;
     try {
       await keyValueStore.setMany(entries);
     } catch (error) {
       throw await classifyWriteError(files, error);
+    } finally {
+      pendingState = null;
     }
     stored = {state, revision, chunkCounts, releasedPaths};
     return releasedPaths;
@@ -52,6 +58,7 @@ export function createRecordWriter(
 
   return {
     writeState,
+    getPendingState: () => pendingState ?? stored.state,
     getStoredState: () => stored.state,
     getRevision: () => stored.revision,
   };

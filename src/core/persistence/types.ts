@@ -1,11 +1,14 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {RootState} from '../rootReducer';
 
+/** Returns null when there is nothing to do. */
+export type ActionFactory = (state: RootState) => UnknownAction | null;
+
 export interface Persistence {
   /** See the `confirmSaved` thunk. Also retries a failed write. */
   confirmSaved(): Promise<void>;
-  /** See the `commitAction` thunk. */
-  commitAction(action: UnknownAction): Promise<void>;
+  /** See the `commitDerivedAction` thunk. */
+  commitDerivedAction(createAction: ActionFactory): Promise<void>;
   /** Writes a snapshot, unless the newest one is up to date. */
   saveSnapshot(): Promise<void>;
   /** Non-null from a failed write until its changes are written. */

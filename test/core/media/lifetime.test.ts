@@ -5,6 +5,7 @@ import {
   getWaveformPath,
   retainMedia,
 } from '../../../src/core/media';
+import {discardMoveDraft} from '../../../src/core/move';
 import {commitAction} from '../../../src/core/persistence/confirmSaved';
 import {saveMoveDraft} from '../../../src/core/slices/moveDrafts.slice';
 import {saveMove} from '../../../src/core/slices/moves.slice';
@@ -176,4 +177,21 @@ test('findOrphanedVideos lists only videos without a record or lease', async () 
     {path: 'media/a.mov', sizeBytes: 5},
     {path: 'recordings/b.mp4', sizeBytes: 5},
   ]);
+});
+
+test('a draft that is discarded during its first write keeps its video until the deletion is written', async () => {
+  const draft = buildMove({videoPath: 'media/take.mp4'});
+  addFile(draft.videoPath);
+  const resumeWrites = device.keyValueStore.writes.pause();
+  const write = app.saveActions(saveMoveDraft(draft));
+  await flushPromises();
+
+  app.store.dispatch(discardMoveDraft(draft.id));
+  await flushPromises();
+  resumeWrites();
+  await write;
+  expect(hasFile(draft.videoPath)).toBe(true);
+
+  await app.saveActions();
+  expect(hasFile(draft.videoPath)).toBe(false);
 });

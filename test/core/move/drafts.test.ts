@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import {deleteMove} from '../../../src/core/actions';
+import {applyDetection} from '../../../src/core/beat/applyDetection';
 import {
   closeMoveDraft,
   cutAnotherMove,
@@ -16,9 +17,11 @@ import {
   choosePhotoCover,
   refreshAutomaticCover,
 } from '../../../src/core/move/draftCover';
+import {commitAction} from '../../../src/core/persistence/confirmSaved';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import {createSteadySections} from '../../../src/domain/count/section';
 import {buildMove} from '../../support/records';
+import {flushPromises} from '../persistence/device';
 import {launchCaptureApp} from './app';
 
 let app;
@@ -203,4 +206,33 @@ test('attaching a clip keeps what the dancer wrote, and drops the link', async (
   });
   expect(move).not.toHaveProperty('linkUrl');
   expect(move).not.toHaveProperty('isPageLink');
+});
+
+test("a beat that is found during Save's write reaches the move", async () => {
+  const {id, videoPath} = await app.importFixture();
+  const sections = createSteadySections(120, 0);
+  const resumeWrites = app.faults.writes.pause();
+  const commit = app.dispatch(commitMoveDraft(id));
+  await flushPromises();
+
+  app.dispatch(
+    applyDetection({ownerType: 'moveDraft', ownerId: id}, videoPath, sections),
+  );
+  resumeWrites();
+  await commit;
+  await app.saveActions();
+
+  expect((await app.loadState()).moves[id].sections).toEqual(sections);
+});
+
+test('a Save that waits behind a deletion does not restore the move', async () => {
+  const move = buildMove();
+  await app.saveActions(saveMove(move), openMoveDraft(move.id));
+
+  await Promise.all([
+    app.dispatch(commitAction(deleteMove(move.id))),
+    app.dispatch(commitMoveDraft(move.id)),
+  ]);
+
+  expect((await app.loadState()).moves).toEqual({});
 });
