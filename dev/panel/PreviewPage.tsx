@@ -3,6 +3,7 @@ import {requestReset} from '../firstLaunch';
 import {INSTALL_NAME} from '../install';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
 import {HandsFreeControls} from './HandsFreeControls';
+import {IncomingFileControls} from './IncomingFileControls';
 import './panel.css';
 
 /** The app in a phone-sized frame, beside the controls of the simulated phone. */
@@ -28,6 +29,7 @@ export function PreviewPage(): ReactElement {
           label="Library writes fail"
         />
         <ConditionCheckbox name="isInBackground" label="App in background" />
+        <IncomingFileControls />
         <h2>Permissions</h2>
         <ConditionCheckbox name="isCameraDenied" label="Deny camera" />
         <ConditionCheckbox name="isMicrophoneDenied" label="Deny microphone" />

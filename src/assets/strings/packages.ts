@@ -44,8 +44,9 @@ export const packages = {
     chooseMessage:
       'Choose a file ending in .eightbook. You see what it holds before anything is added, and opening it is always free.',
     choose: 'Choose a file',
-    chooseAnother: 'Choose another file',
-    opening: 'Opening the file…',
+    checking: 'Checking the file',
+    checkingMessage: 'Nothing is added until you choose Import.',
+    opening: 'Opening…',
     confirm: 'Import',
     importing: 'Importing…',
     explanation: 'Importing adds your own copy. Nothing of yours is replaced.',
@@ -63,6 +64,8 @@ export const packages = {
         'It holds several shared files zipped together. Ask for them one at a time.',
       tooLarge:
         "It's larger than Eightbook can open. Ask for fewer moves at a time.",
+      unreadable:
+        "It couldn't be read. Save it to this phone, then choose it here.",
       unknown: 'Nothing was added. Try again.',
     },
   },

@@ -11,10 +11,13 @@ function applyCover(
   draftId: string,
   coverPath: string,
   coverSource: MoveDraft['coverSource'],
+  coverFrameMs?: number,
 ): AppThunk {
   return (dispatch, getState) => {
     if (getState().moveDrafts[draftId]) {
-      dispatch(updateMoveDraft(draftId, {coverPath, coverSource}));
+      dispatch(
+        updateMoveDraft(draftId, {coverPath, coverSource, coverFrameMs}),
+      );
     } else {
       dispatch(discardMedia([coverPath]));
     }
@@ -29,7 +32,7 @@ export function chooseFrameCover(
     const videoPath = getState().moveDrafts[draftId]?.videoPath;
     if (videoPath) {
       const coverPath = await dispatch(storeFrame(videoPath, atMs));
-      dispatch(applyCover(draftId, coverPath, 'frame'));
+      dispatch(applyCover(draftId, coverPath, 'frame', Math.round(atMs)));
     }
   };
 }

@@ -19,7 +19,7 @@ export class VideoAsMusicError extends Error {
   override name = 'VideoAsMusicError';
 }
 
-function inspectMusic(
+export function inspectMusic(
   path: string,
 ): AppThunk<Promise<{durationMs: number; extension: string}>> {
   return async dispatch => {

@@ -1,8 +1,12 @@
+import range from 'lodash/range';
 import type {ByteSource} from './byteSource';
 
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
 const MOVIE_HEADER_BYTES = 32;
+/** One piece of media, with a gap on each side. */
+const MAX_PLAIN_EDIT_COUNT = 3;
+const EDIT_LIST_BYTES = 8 + MAX_PLAIN_EDIT_COUNT * 20;
 /** Bounds the work on a damaged file. Two hours in 1 s fragments is 14,400. */
 const MAX_BOX_COUNT = 20_000;
 
@@ -100,4 +104,60 @@ export async function readMp4Layout(source: ByteSource): Promise<Mp4Layout> {
     isStillImage: !movie && boxes.some(box => box.type === 'meta'),
     editedDurationMs: movie && (await readMovieDurationMs(source, movie)),
   };
+}
+
+/** The descendants of `parent` along `typePath`, such as `['moov', 'trak']`. */
+async function findBoxes(
+  source: ByteSource,
+  parent: Omit<Box, 'type'>,
+  [type, ...typePath]: string[],
+): Promise<Box[]> {
+  const boxes = await listBoxes(
+    source,
+    parent.contentStartByte,
+    parent.endByte,
+  );
+  const matches = boxes.filter(
+    box => box.type === type && box.endByte <= parent.endByte,
+  );
+  if (typePath.length === 0) {
+    return matches;
+  }
+  const descendants = matches.map(box => findBoxes(source, box, typePath));
+  return (await Promise.all(descendants)).flat();
+}
+
+async function hasSplicedEdits(
+  source: ByteSource,
+  {contentStartByte}: Box,
+): Promise<boolean> {
+  const editList = await readView(source, contentStartByte, EDIT_LIST_BYTES);
+  const fieldBytes = editList.getUint8(0) === 1 ? 8 : 4;
+  const editCount = editList.getUint32(4);
+  if (editCount > MAX_PLAIN_EDIT_COUNT) {
+    return true;
+  }
+  // An edit is a duration, a media time, which is -1 for a gap, and a rate.
+  const rates = range(editCount)
+    .map(index => 8 + index * (2 * fieldBytes + 4) + fieldBytes)
+    .filter(timeOffset => editList.getInt32(timeOffset) !== -1)
+    .map(timeOffset => editList.getInt32(timeOffset + fieldBytes) / 2 ** 16);
+  return rates.length > 1 || rates.some(rate => rate !== 1);
+}
+
+/** Whether an edit list plays the picture in several pieces, or at another speed. */
+export async function hasSplicedVideo(source: ByteSource): Promise<boolean> {
+  const file = {contentStartByte: 0, endByte: source.sizeBytes};
+  for (const track of await findBoxes(source, file, ['moov', 'trak'])) {
+    const [videoHeader] = await findBoxes(source, track, [
+      'mdia',
+      'minf',
+      'vmhd',
+    ]);
+    const [editList] = await findBoxes(source, track, ['edts', 'elst']);
+    if (videoHeader && editList && (await hasSplicedEdits(source, editList))) {
+      return true;
+    }
+  }
+  return false;
 }

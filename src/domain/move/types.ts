@@ -15,6 +15,8 @@ export interface Move {
   coverPath?: string;
   /** Absent for an automatic cover, which follows the trim. */
   coverSource?: 'frame' | 'photo';
+  /** The time of the chosen frame. Read it only when `coverSource` is `frame`. */
+  coverFrameMs?: number;
   tags: string[];
   notes: string;
   /** Length of the whole file, before trimming. */

@@ -2,7 +2,7 @@ import {FormikProvider, useFormik} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
-import {Button, FormTextField, ScreenFrame} from '../../components';
+import {Button, FormTextField, IconButton, ScreenFrame} from '../../components';
 import {deleteSet, saveSet} from '../../core/slices/sets.slice';
 import {
   createEmptySet,
@@ -14,6 +14,7 @@ import {
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommitAction} from '../../hooks/useCommitAction';
 import {useConfirm} from '../../hooks/useConfirm';
+import {useShareAction} from '../../hooks/useShareAction';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useServices} from '../../services/ServicesContext';
@@ -33,6 +34,7 @@ export function SetEditorScreen({
   const requestConfirmation = useConfirm();
   const [setId] = useState(() => route.params?.setId ?? createId());
   const savedSet = useAppSelector(state => state.sets[setId]);
+  const shareAction = useShareAction('set', setId);
   const [initialValues] = useState(() =>
     toSetFormValues(
       savedSet ?? createEmptySet(setId, new Date().toISOString()),
@@ -79,6 +81,12 @@ export function SetEditorScreen({
     }
   }
 
+  async function saveAndShare(): Promise<void> {
+    if (!form.dirty || (await submitSet())) {
+      shareAction.onPress();
+    }
+  }
+
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('sets.deleteTitle', {name: savedSet.name}),
@@ -102,6 +110,14 @@ export function SetEditorScreen({
           layout="fill"
           title={t(savedSet ? 'sets.editSet' : 'sets.newSet')}
           onBack={navigation.goBack}
+          actions={
+            <IconButton
+              icon={shareAction.icon}
+              label={shareAction.label}
+              disabled={form.values.items.length === 0 || form.isSubmitting}
+              onPress={saveAndShare}
+            />
+          }
           footer={
             <View style={styles.footer}>
               <Button

@@ -6,7 +6,7 @@ import {
   zip,
 } from 'react-native-zip-archive';
 import type {ArchiveService, ProgressOptions} from '../archive';
-import {getAbsolutePath, prepareTargetPath} from './files';
+import {getAbsolutePath, phoneFiles, prepareTargetPath} from './files';
 
 /** The library runs one operation at a time, and has one progress event. */
 async function runWithProgress(
@@ -18,6 +18,17 @@ async function runWithProgress(
     await runOperation();
   } finally {
     subscription.remove();
+  }
+}
+
+/** Some Windows tools separate with backslashes, which iOS keeps in the file name. */
+async function moveBackslashEntry(
+  entryPath: string,
+  directory: string,
+): Promise<void> {
+  const literalPath = `${directory}/${entryPath.replace(/\//g, '\\')}`;
+  if ((await phoneFiles.getSizeBytes(literalPath)) !== null) {
+    await phoneFiles.moveFile(literalPath, `${directory}/${entryPath}`);
   }
 }
 
@@ -57,5 +68,8 @@ export const phoneArchive: ArchiveService = {
         }),
       options.onProgress,
     );
+    for (const entryPath of entryPaths.filter(path => path.includes('/'))) {
+      await moveBackslashEntry(entryPath, targetDirectory);
+    }
   },
 };

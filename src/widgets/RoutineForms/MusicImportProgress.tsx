@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {AppText, Button, ProgressBar} from '../../components';
-import {SPACING} from '../../utils/sizes';
+import {CancellableProgress} from '../../components/CancellableProgress';
 import type {MusicImport} from './useMusicImport';
 
 export function MusicImportProgress({
@@ -11,29 +9,11 @@ export function MusicImportProgress({
   musicImport: MusicImport;
 }): ReactElement {
   const {t} = useTranslation();
-  const label = t('routines.music.importing');
   return (
-    <View style={styles.row}>
-      <View style={styles.progress}>
-        <AppText variant="label">{label}</AppText>
-        <ProgressBar label={label} progress={musicImport.progress} />
-      </View>
-      <Button
-        isCompact
-        variant="plain"
-        label={t('common.cancel')}
-        onPress={musicImport.cancelImport}
-      />
-    </View>
+    <CancellableProgress
+      label={t('routines.music.importing')}
+      progress={musicImport.progress}
+      onCancel={musicImport.cancelImport}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  progress: {flex: 1, gap: SPACING.xs},
-});

@@ -1,12 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, Card, ListRow} from '../../../components';
+import {ActionSheet, Card, ListRow, ProBadge} from '../../../components';
 import {cutAnotherMove} from '../../../core/move';
 import {getMoveLink} from '../../../domain/link/moveLink';
 import type {Move} from '../../../domain/move/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDeleteMove} from '../../../hooks/useDeleteMove';
 import {usePlan} from '../../../hooks/usePlan';
+import {useShareAction} from '../../../hooks/useShareAction';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useOpenLink} from '../../../widgets/MovePreview';
 import {createSourceActions} from '../moveSources';
@@ -18,6 +19,7 @@ export function MoveActions({move}: {move: Move}): ReactElement {
   const {requireQuota} = usePlan();
   const deleteMove = useDeleteMove();
   const openLink = useOpenLink();
+  const shareAction = useShareAction('move', move.id);
   const [isAttachMenuOpen, setIsAttachMenuOpen] = useState(false);
   const link = getMoveLink(move);
 
@@ -56,6 +58,13 @@ export function MoveActions({move}: {move: Move}): ReactElement {
             onPress={() => openLink(link)}
           />
         )}
+        <ListRow
+          icon={shareAction.icon}
+          title={shareAction.label}
+          subtitle={shareAction.description}
+          trailing={shareAction.isLocked ? <ProBadge /> : undefined}
+          onPress={shareAction.onPress}
+        />
         <ListRow
           isDestructive
           icon="trash-can-outline"

@@ -35,6 +35,11 @@ export function MovesSegment({search}: {search: MoveSearch}): ReactElement {
     }
   }
 
+  function openSharedFile(): void {
+    search.clearFilter();
+    navigation.navigate('PackageImport');
+  }
+
   const offers = (
     <>
       <OrphanedVideoOffer />
@@ -92,7 +97,15 @@ export function MovesSegment({search}: {search: MoveSearch}): ReactElement {
         title={t('library.add.title')}
         isOpen={isAddMenuOpen}
         onClose={() => setIsAddMenuOpen(false)}
-        actions={createSourceActions(MOVE_SOURCE_ROUTES, startAddingMove, t)}
+        actions={[
+          ...createSourceActions(MOVE_SOURCE_ROUTES, startAddingMove, t),
+          {
+            label: t('packages.open'),
+            description: t('packages.openHint'),
+            icon: 'package-variant',
+            onPress: openSharedFile,
+          },
+        ]}
       />
     </>
   );

@@ -8,6 +8,7 @@ import {formatTime, parseTime} from '../../../domain/parseTime';
 import {acceptEdit} from '../../../domain/routine/editResult';
 import {createLengthSchema} from '../../../domain/routine/formSchemas';
 import type {Routine} from '../../../domain/routine/types';
+import {useShareAction} from '../../../hooks/useShareAction';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {
   LengthField,
@@ -39,6 +40,7 @@ export function RoutineMenus({
   const dispatch = useAppDispatch();
   const confirmAndDelete = useDeleteRoutine();
   const confirmAndChangeDuration = useChangeDuration(editor);
+  const shareAction = useShareAction('routine', routine.id);
   const [openForm, setOpenForm] = useState<'name' | 'length'>();
 
   function updateFields(changes: Partial<Routine>): boolean {
@@ -101,6 +103,7 @@ export function RoutineMenus({
       onPress: () => setOpenForm('name'),
     },
     ...musicActions,
+    shareAction,
     {
       label: t('routines.delete'),
       icon: 'trash-can-outline',
