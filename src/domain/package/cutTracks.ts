@@ -16,6 +16,7 @@ import type {TimeSpan} from '../routine/types';
 const MAX_REORDER_DEPTH = 16;
 /** An audio packet decodes correctly only after the packet before it. */
 const AUDIO_PRE_ROLL_SECONDS = 0.025;
+const AAC_LC_CODEC = 'mp4a.40.2';
 /** AAC-LC frames without spectral data, by channel count. */
 const SILENT_AAC_FRAMES: Record<number, Uint8Array | undefined> = {
   1: Uint8Array.of(0x01, 0x18, 0x20, 0x07),
@@ -102,6 +103,19 @@ async function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
   return tracks.find((_track, index) => codecs[index]) ?? primaryTrack;
 }
 
+/** Data that replaces that of `packet`. Undefined for other codecs. */
+function createSilence(
+  packet: EncodedPacket,
+  {codec, numberOfChannels}: AudioDecoderConfig,
+): Uint8Array | undefined {
+  if (/^pcm-[sf]/.test(codec)) {
+    return new Uint8Array(packet.data.length);
+  }
+  return codec === AAC_LC_CODEC
+    ? SILENT_AAC_FRAMES[numberOfChannels]
+    : undefined;
+}
+
 /**
  * Adds the sound of `span` only. Where the codec allows, silence fills the time
  * before it, because the waveform's decoder would skip a gap. Resolves to null
@@ -125,10 +139,6 @@ export async function addAudioTrack(
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
 
-  const silentFrame =
-    decoderConfig.codec === 'mp4a.40.2'
-      ? SILENT_AAC_FRAMES[decoderConfig.numberOfChannels]
-      : undefined;
   const soundStartSeconds = span.startMs / 1000 - AUDIO_PRE_ROLL_SECONDS;
   const endSeconds = span.endMs / 1000;
   const sink = new EncodedPacketSink(track);
@@ -141,7 +151,9 @@ export async function addAudioTrack(
       while (packet && packet.timestamp < Math.min(timeSeconds, endSeconds)) {
         const {timestamp, duration} = packet;
         const data =
-          timestamp + duration > soundStartSeconds ? packet.data : silentFrame;
+          timestamp + duration > soundStartSeconds
+            ? packet.data
+            : createSilence(packet, decoderConfig);
         if (data) {
           const copy = new EncodedPacket(data, 'key', timestamp, duration);
           await source.add(shiftPacket(copy, originSeconds, endSeconds), {
