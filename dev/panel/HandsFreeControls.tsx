@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {SPEECH_CHANNEL_NAME} from '../speechChannel';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
 
+const INPUT_STYLE = {width: 130};
 const speechChannel = new BroadcastChannel(SPEECH_CHANNEL_NAME);
 
 export function HandsFreeControls(): ReactElement {
@@ -16,7 +17,7 @@ export function HandsFreeControls(): ReactElement {
             type="text"
             name="speech"
             placeholder="play, then Enter"
-            size={16}
+            style={INPUT_STYLE}
           />
         </label>
       </form>

@@ -6,7 +6,7 @@ export const handsFree = {
     voice:
       'Say “play”, “pause”, “restart”, “slower” or “faster”. Your voice never leaves this phone.',
     gesture:
-      'Hold an open palm in the marked square to play or pause, then lower it. The picture never leaves this phone.',
+      'Step back until your hand fits the marked square. Hold an open palm there to play or pause. The picture never leaves this phone.',
   },
   needsCamera: 'Gesture works only while the camera is on.',
   listening: 'Listening',

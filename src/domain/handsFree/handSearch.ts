@@ -12,8 +12,8 @@ const SEARCH_CROPS: Square[] = [
   {x: 0.45, y: 0, size: 0.55},
   {x: 0, y: 0.45, size: 0.55},
 ];
-/** Low, so that a doubtful hand is examined again in a crop that fits it. */
-const MIN_TRACKING_PRESENCE = 0.2;
+/** Below the gesture threshold, so that a probable hand is read again in a fitted crop. */
+const MIN_TRACKING_PRESENCE = 0.5;
 /** A tracking crop's side, over the longer side of the landmarks' bounds. */
 const TRACKING_CROP_SCALE = 1.5;
 const MIN_CROP_SIZE = 0.3;

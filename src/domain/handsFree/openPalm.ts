@@ -1,6 +1,7 @@
 import type {HandReading, Point} from './types';
 
-const MIN_PRESENCE = 0.5;
+/** Clutter can score 0.7 with palm-shaped landmarks. A tracked hand scores near 1. */
+const MIN_PRESENCE = 0.9;
 
 const WRIST_INDEX = 0;
 const MIDDLE_KNUCKLE_INDEX = 9;
@@ -8,9 +9,9 @@ const MIDDLE_KNUCKLE_INDEX = 9;
 const KNUCKLE_INDICES = [5, 9, 13, 17];
 
 /** Knuckle-to-tip distance over the summed bone lengths. */
-const MIN_FINGER_STRAIGHTNESS = 0.9;
+const MIN_FINGER_STRAIGHTNESS = 0.95;
 /** Wrist-to-tip distance over wrist-to-knuckle distance. */
-const MIN_FINGER_REACH = 1.5;
+const MIN_FINGER_REACH = 1.6;
 /** Excludes a hand that hangs down or extends sideways during a dance. */
 const MAX_TILT_RADIANS = Math.PI / 4;
 

@@ -4,6 +4,13 @@ import {AudioManager, type SessionOptions} from 'react-native-audio-api';
 import type {AudioService, AudioSessionMode} from '../audio';
 import {createTonePlayer} from '../tonePlayer';
 
+export const RECORD_CATEGORY_OPTIONS = [
+  'mixWithOthers',
+  'defaultToSpeaker',
+  'allowBluetoothA2DP',
+  'allowAirPlay',
+] as const;
+
 // Mixing lets a dancer film, or run the count, over music from another app.
 const SESSION_OPTIONS: Record<AudioSessionMode, SessionOptions> = {
   playback: {
@@ -14,12 +21,7 @@ const SESSION_OPTIONS: Record<AudioSessionMode, SessionOptions> = {
   record: {
     iosCategory: 'playAndRecord',
     iosMode: 'default',
-    iosOptions: [
-      'mixWithOthers',
-      'defaultToSpeaker',
-      'allowBluetoothA2DP',
-      'allowAirPlay',
-    ],
+    iosOptions: [...RECORD_CATEGORY_OPTIONS],
   },
 };
 

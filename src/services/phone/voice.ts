@@ -12,6 +12,7 @@ import type {
   VoiceService,
   VoiceSupport,
 } from '../voice';
+import {RECORD_CATEGORY_OPTIONS} from './audio';
 
 /** Before Android 13, `requiresOnDeviceRecognition` is only a preference. */
 const ON_DEVICE_API_LEVEL = 33;
@@ -24,16 +25,11 @@ const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   interimResults: true,
   maxAlternatives: 1,
   contextualStrings: [...VOICE_COMMANDS],
-  // The library always sets a category, so it is given the one that is in force.
+  // The library always sets a category, so it is given the audio service's.
   iosCategory: {
     category: 'playAndRecord',
     mode: 'default',
-    categoryOptions: [
-      'mixWithOthers',
-      'defaultToSpeaker',
-      'allowBluetoothA2DP',
-      'allowAirPlay',
-    ],
+    categoryOptions: [...RECORD_CATEGORY_OPTIONS],
   },
 };
 
