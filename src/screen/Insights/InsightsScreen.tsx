@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import {hasHeartRate} from '../../domain/progress/healthReadings';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useHealthRefresh} from '../../hooks/useHealthRefresh';
 import {usePlan} from '../../hooks/usePlan';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
 import {usePractices} from '../../widgets/PracticeStats';
@@ -19,6 +20,7 @@ export function InsightsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {isPro, requirePro} = usePlan();
+  useHealthRefresh();
   const practices = usePractices();
   const [segment, setSegment] = useState<'zones' | 'months'>(() =>
     practices.some(hasHeartRate) ? 'zones' : 'months',

@@ -29,7 +29,7 @@ function MonthCard({monthTotal}: {monthTotal: MonthTotal}): ReactElement {
   const palette = usePalette();
   const routinesById = useAppSelector(state => state.routines);
   return (
-    <Card>
+    <Card testID="month-total">
       <View>
         <AppText role="heading" variant="heading">
           {moment.utc(monthTotal.month).format('MMMM YYYY')}

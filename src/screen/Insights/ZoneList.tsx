@@ -39,7 +39,7 @@ function PracticeZonesCard({
     .filter(({minutes}) => minutes > 0);
 
   return (
-    <Card>
+    <Card testID="practice-zones">
       <ListRow
         title={practice.refName}
         subtitle={t('progress.insights.practiceDetails', {
