@@ -8,6 +8,7 @@ export interface DeviceConditions {
   isDiskFull: boolean;
   areWritesFailing: boolean;
   isInBackground: boolean;
+  isDisplayConnected: boolean;
   isCameraDenied: boolean;
   isMicrophoneDenied: boolean;
   isSpeechDenied: boolean;
@@ -25,6 +26,7 @@ const DEFAULT_CONDITIONS: DeviceConditions = {
   isDiskFull: false,
   areWritesFailing: false,
   isInBackground: false,
+  isDisplayConnected: false,
   isCameraDenied: false,
   isMicrophoneDenied: false,
   isSpeechDenied: false,

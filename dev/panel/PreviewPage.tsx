@@ -30,6 +30,10 @@ export function PreviewPage(): ReactElement {
         />
         <ConditionCheckbox name="isInBackground" label="App in background" />
         <IncomingFileControls />
+        <ConditionCheckbox
+          name="isDisplayConnected"
+          label="TV in a second window"
+        />
         <h2>Permissions</h2>
         <ConditionCheckbox name="isCameraDenied" label="Deny camera" />
         <ConditionCheckbox name="isMicrophoneDenied" label="Deny microphone" />

@@ -48,6 +48,8 @@ export class MediaClock {
   }
 
   start(): void {
+    // A stop and a start within one frame leave the native `paused` prop unchanged.
+    this.player?.resume();
     this.waitForPlayer();
     this.startRevision = this.revision;
   }

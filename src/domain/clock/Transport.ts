@@ -20,7 +20,7 @@ import type {
   TransportCallbacks,
 } from './types';
 
-/** An end event this soon after a lap belongs to the lap before. */
+/** An end event this soon after a boundary reports that same boundary. */
 const STALE_END_WINDOW_MS = 500;
 
 /** Play, pause, seek, loop and count-in, on top of one `MediaClock`. */
@@ -41,7 +41,7 @@ export class Transport {
   });
   private trim = UNBOUNDED_RANGE;
   private boundaryTimer?: ReturnType<typeof setTimeout>;
-  private lapTimeMs = -Infinity;
+  private boundaryTimeMs = -Infinity;
   private readonly countInTimer = new CountInTimer(() => this.clock.start());
   private readonly listeners = new Set<() => void>();
 
@@ -170,7 +170,7 @@ export class Transport {
 
   handleMediaEnd(): void {
     const nowMs = Date.now();
-    const isStale = nowMs - this.lapTimeMs < STALE_END_WINDOW_MS;
+    const isStale = nowMs - this.boundaryTimeMs < STALE_END_WINDOW_MS;
     if (this.clock.state.phase !== 'paused' && !isStale) {
       this.handleBoundary(nowMs);
     }
@@ -231,6 +231,7 @@ export class Transport {
 
   private handleBoundary(timeMs: number): void {
     const {loop} = this.state;
+    this.boundaryTimeMs = timeMs;
     if (!loop) {
       this.stopAt(this.clock.state.maxPositionMs);
       this.callbacks.onEnd?.();
@@ -238,7 +239,6 @@ export class Transport {
     }
     this.callbacks.onLap?.();
     const countIn = this.callbacks.getCountIn?.(loop.startMs);
-    this.lapTimeMs = timeMs;
     this.clock.wrapTo(loop.startMs, timeMs, Boolean(countIn));
     if (countIn) {
       this.startCountIn(countIn);

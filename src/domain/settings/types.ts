@@ -9,6 +9,7 @@ export interface Settings {
   speakerDelayMs: number;
   clickEnabled: boolean;
   countInEnabled: boolean;
+  studioCameraEnabled: boolean;
   maxHeartRate: number;
   dancerName: string;
 }
@@ -20,6 +21,7 @@ export const DEFAULT_SETTINGS: Settings = {
   speakerDelayMs: 0,
   clickEnabled: false,
   countInEnabled: false,
+  studioCameraEnabled: true,
   maxHeartRate: 190,
   dancerName: '',
 };

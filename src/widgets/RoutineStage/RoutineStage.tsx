@@ -1,11 +1,6 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
-import {
-  useMemo,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {StageTheme} from '../../components';
@@ -18,6 +13,7 @@ import {useClockValue, type Playback} from '../Player';
 import {SceneView} from './SceneView';
 import {StageCaptions} from './StageCaptions';
 import {StageCard} from './StageCard';
+import {useIsClockRunning} from './useIsClockRunning';
 
 /** Scenes switch early by the time that a render and a player's start take. */
 const SWITCH_LEAD_MS = 45;
@@ -41,7 +37,7 @@ export function RoutineStage({
   pictureStyle,
 }: RoutineStageProps): ReactElement {
   const {t} = useTranslation();
-  const {clock, transport, loop, rate} = playback;
+  const {clock, loop, rate} = playback;
   const [isCompact, setIsCompact] = useState(false);
   const moves = useAppSelector(state => state.moves);
   const scenes = useMemo(
@@ -52,11 +48,7 @@ export function RoutineStage({
     () => scenes.flatMap(scene => [scene.startMs, scene.endMs]),
     [scenes],
   );
-  // Unlike `playback.isPlaying`, this is false during a count-in.
-  const isClockRunning = useSyncExternalStore(
-    transport.subscribe,
-    () => transport.clock.state.phase !== 'paused',
-  );
+  const isClockRunning = useIsClockRunning(playback);
 
   const leadMs = isClockRunning ? SWITCH_LEAD_MS * rate : 0;
   const lastPositionMs = (loop?.endMs ?? musicDurationMs) - 1;

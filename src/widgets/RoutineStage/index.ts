@@ -1,1 +1,2 @@
+export {MoveStage} from './MoveStage';
 export {RoutineStage} from './RoutineStage';

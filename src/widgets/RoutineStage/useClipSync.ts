@@ -83,6 +83,8 @@ export function useClipSync({
       if (correction.shouldSeek && !isSeekPending) {
         lastSeek = {timeMs: Date.now(), revision};
         videoRef.current?.seek(targetMs / 1000);
+        // A player that has reached the end of its file has paused itself.
+        videoRef.current?.resume();
       }
     }
 
