@@ -17,13 +17,18 @@ import {
   saveFromEditor,
 } from './support/capture';
 import {openRoutineCounts, tapAlong, typeBpm} from './support/countEditor';
-import {openStudio, readMediaPositionMs, tapScrubber} from './support/studio';
+import {
+  CAMERA_OFF_ACTION,
+  openStudio,
+  readMediaPositionMs,
+  tapScrubber,
+} from './support/studio';
 import {expect, test} from './support/test';
 
 async function openMoveCounts(page, fixtureName, conditions = {}) {
   const move = buildMove({videoPath: 'media/clip.mp4', countSource: 'default'});
   await launchApp(page, {
-    actions: [saveMove(move)],
+    actions: [saveMove(move), CAMERA_OFF_ACTION],
     files: {'media/clip.mp4': fixtureName},
     conditions,
   });

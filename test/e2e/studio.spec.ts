@@ -14,6 +14,7 @@ import {
 } from './support/app';
 import {getMediaFixturePath} from './support/fixturePaths';
 import {
+  CAMERA_OFF_ACTION,
   dragSpeedSlider,
   getClockMedia,
   getDisplayedNumeral,
@@ -41,7 +42,7 @@ test('acceptance 5: the count is 2 at 8,667 ms, after a change from 120 to 90 BP
     ],
   });
   await launchApp(page, {
-    actions: [saveRoutine(routine)],
+    actions: [saveRoutine(routine), CAMERA_OFF_ACTION],
     files: {'media/music.m4a': 'music-120-90.m4a'},
   });
   await openStudio(page, 'Routines', routine.name);
@@ -85,7 +86,7 @@ test('acceptance 7: a Turn cue flashes at 5 s for 1.5 s', async ({page}) => {
     ],
   });
   await launchApp(page, {
-    actions: [saveRoutine(routine)],
+    actions: [saveRoutine(routine), CAMERA_OFF_ACTION],
     files: {'media/music.m4a': 'music-120-90.m4a'},
     conditions: {plan: 'annual'},
   });
@@ -219,7 +220,10 @@ test('an undecodable clip names its format as the cause', async ({page}) => {
 test.describe('a link move', () => {
   async function openLink(page: Page, linkUrl: string, conditions = {}) {
     const move = buildMove({linkUrl, sections: [createSection()]});
-    await launchApp(page, {actions: [saveMove(move)], conditions});
+    await launchApp(page, {
+      actions: [saveMove(move), CAMERA_OFF_ACTION],
+      conditions,
+    });
     await openStudio(page, 'Moves', move.name);
   }
 

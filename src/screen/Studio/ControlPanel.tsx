@@ -4,23 +4,27 @@ import {SPACING} from '../../utils/sizes';
 import {Scrubber} from '../../widgets/Player';
 import {LoopSheet} from './LoopSheet';
 import {OptionsSheet} from './OptionsSheet';
+import {PictureControls} from './PictureControls';
 import {QuickOptions} from './QuickOptions';
+import {SetScrubber} from './SetScrubber';
 import {SpeedSlider} from './SpeedSlider';
 import {TransportBar} from './TransportBar';
-import type {ControlsProps} from './usePracticeControls';
-import type {Reference} from './useReference';
+import type {PracticeProps} from './usePractice';
 
-export function ControlPanel({
-  reference,
-  controls,
-}: ControlsProps & {reference: Reference}): ReactElement {
+export function ControlPanel({practice}: PracticeProps): ReactElement {
+  const {controls, picture, queue} = practice;
   const [openSheet, setOpenSheet] = useState<'loop' | 'options' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <View style={styles.panel}>
-      <Scrubber playback={controls.playback} style={styles.inset} />
+      {queue ? (
+        <SetScrubber queue={queue} playback={controls.playback} />
+      ) : (
+        <Scrubber playback={controls.playback} style={styles.inset} />
+      )}
       <TransportBar controls={controls} />
+      <PictureControls picture={picture} />
       <View style={styles.inset}>
         <SpeedSlider controls={controls} />
       </View>
@@ -35,8 +39,7 @@ export function ControlPanel({
         onClose={closeSheet}
       />
       <OptionsSheet
-        reference={reference}
-        controls={controls}
+        practice={practice}
         isOpen={openSheet === 'options'}
         onClose={closeSheet}
       />

@@ -6,19 +6,15 @@ import {SUBDIVISIONS} from '../../domain/count/types';
 import {getTrackName} from '../../domain/routine/labels';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
-import type {ControlsProps} from './usePracticeControls';
-import type {Reference} from './useReference';
+import {HandsFreeChooser} from '../../widgets/HandsFree';
+import type {PracticeProps} from './usePractice';
 
 const SUBDIVISION_CHOICES = ['saved', ...SUBDIVISIONS] as const;
 
-interface OptionsSheetProps
-  extends ControlsProps, Pick<SheetProps, 'isOpen' | 'onClose'> {
-  reference: Reference;
-}
+type OptionsSheetProps = PracticeProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 export function OptionsSheet({
-  reference,
-  controls,
+  practice: {reference, controls, handsFree, picture},
   isOpen,
   onClose,
 }: OptionsSheetProps): ReactElement {
@@ -31,6 +27,10 @@ export function OptionsSheet({
 
   return (
     <Sheet title={t('studio.options')} isOpen={isOpen} onClose={onClose}>
+      <HandsFreeChooser
+        handsFree={handsFree}
+        isCameraOn={picture.camera.status === 'on'}
+      />
       {trackNames.length > 1 && (
         <ChoiceChips
           label={t('studio.track')}

@@ -1,37 +1,35 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {CueFlash} from '../../widgets/CueFlash';
+import {FIXED_COLORS} from '../../utils/themes';
 import {MovePreview} from '../../widgets/MovePreview';
 import {MediaPlayer} from '../../widgets/Player';
 import {RoutineStage} from '../../widgets/RoutineStage';
-import type {ControlsProps} from './usePracticeControls';
-import type {Reference} from './useReference';
+import type {PracticeProps} from './usePractice';
 
 export function ReferenceView({
-  reference,
-  controls: {playback, track},
-}: ControlsProps & {reference: Reference}): ReactElement {
+  practice: {reference, controls, picture},
+}: PracticeProps): ReactElement {
+  const playerProps = {
+    playback: controls.playback,
+    style: styles.player,
+    pictureStyle: picture.mirrorStyle,
+  };
   if (reference.type === 'move') {
-    return (
-      <MovePreview
-        move={reference.move}
-        playback={playback}
-        style={styles.fill}
-      />
-    );
+    return <MovePreview {...playerProps} move={reference.move} />;
   }
   return (
     <>
       <RoutineStage
+        {...playerProps}
         routine={reference.routine}
-        playback={playback}
-        track={track}
-        style={styles.fill}
+        track={controls.track}
       />
-      <MediaPlayer playback={playback} />
-      <CueFlash clock={playback.clock} cues={reference.routine.cues} />
+      <MediaPlayer playback={controls.playback} />
     </>
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  // Transparent, so that a ghost does not darken the camera around its picture.
+  player: {flex: 1, backgroundColor: FIXED_COLORS.clear},
+});

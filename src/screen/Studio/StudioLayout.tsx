@@ -1,40 +1,33 @@
 import clamp from 'lodash/clamp';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../../components';
+import {AppText, Button, IconButton} from '../../components';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
+import {MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING} from '../../utils/sizes';
 import {FIXED_COLORS} from '../../utils/themes';
-import {PlayButton, type Playback} from '../../widgets/Player';
+import {VoiceIndicator} from '../../widgets/HandsFree';
+import {PlayButton} from '../../widgets/Player';
+import {CameraProblem} from './CameraProblem';
+import {ControlPanel} from './ControlPanel';
+import {CountPanel} from './CountPanel';
+import {StudioPicture} from './StudioPicture';
+import type {PracticeProps} from './usePractice';
 
 const SIDE_PANEL_WIDTH = 340;
 /** Digits are then 11 mm tall, 2.5 times what normal sight reads at 3 m. */
 const MIN_NUMERAL_SIZE = 100;
 const MAX_NUMERAL_SIZE = 170;
 const NUMERAL_HEIGHT_SHARE = 0.16;
-
-interface StudioLayoutProps {
-  title: string;
-  subtitle?: string;
-  playback: Playback;
-  picture: ReactNode;
-  renderCount(numeralSize: number): ReactNode;
-  controlPanel: ReactNode;
-}
+/** The controls scroll rather than shrink the picture below this. */
+const MIN_PICTURE_HEIGHT = '34%';
 
 /** Both orientations share one tree, so that rotating never reloads the video. */
-export function StudioLayout({
-  title,
-  subtitle,
-  playback,
-  picture,
-  renderCount,
-  controlPanel,
-}: StudioLayoutProps): ReactElement {
+export function StudioLayout({practice}: PracticeProps): ReactElement {
+  const {reference, subtitle, controls, picture, handsFree} = practice;
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -60,7 +53,7 @@ export function StudioLayout({
 
   const actions = (
     <>
-      {!areControlsVisible && <PlayButton playback={playback} />}
+      {!areControlsVisible && <PlayButton playback={controls.playback} />}
       <IconButton
         variant={buttonVariant}
         icon={areControlsVisible ? 'arrow-expand' : 'arrow-collapse'}
@@ -69,6 +62,13 @@ export function StudioLayout({
         )}
         onPress={() => setAreControlsVisible(!areControlsVisible)}
       />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('studio.end')}
+        aria-label={t('studio.endPractice')}
+        onPress={practice.endPractice}
+      />
     </>
   );
 
@@ -76,7 +76,7 @@ export function StudioLayout({
     <View style={styles.screen}>
       {!isLandscape && (
         <ScreenHeader
-          title={title}
+          title={reference.name}
           subtitle={subtitle}
           actions={actions}
           onBack={navigation.goBack}
@@ -84,7 +84,15 @@ export function StudioLayout({
       )}
       <View style={[styles.body, isLandscape && styles.row, safeArea]}>
         <View style={styles.picture}>
-          {picture}
+          <StudioPicture practice={practice} />
+          <CameraProblem camera={picture.camera} />
+          <VoiceIndicator
+            handsFree={handsFree}
+            style={[
+              styles.voiceIndicator,
+              isLandscape && styles.belowOverlayBar,
+            ]}
+          />
           {isLandscape && (
             <View style={styles.overlayBar}>
               <IconButton
@@ -99,10 +107,24 @@ export function StudioLayout({
           )}
         </View>
         <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
-          {renderCount(numeralSize)}
+          {isLandscape && subtitle !== undefined && (
+            <AppText
+              variant="caption"
+              tone="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+          )}
+          <CountPanel
+            numeralSize={numeralSize}
+            reference={reference}
+            controls={controls}
+          />
           {areControlsVisible && (
             <ScrollView alwaysBounceVertical={false} style={styles.controls}>
-              {controlPanel}
+              <ControlPanel practice={practice} />
             </ScrollView>
           )}
         </View>
@@ -115,7 +137,11 @@ const useStyles = createStylesHook(palette => ({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.video},
   body: {flex: 1, backgroundColor: palette.page},
   row: {flexDirection: 'row'},
-  picture: {flex: 1, minHeight: 120, backgroundColor: FIXED_COLORS.video},
+  picture: {
+    flex: 1,
+    minHeight: MIN_PICTURE_HEIGHT,
+    backgroundColor: FIXED_COLORS.video,
+  },
   overlayBar: {
     position: 'absolute',
     top: SPACING.sm,
@@ -125,6 +151,9 @@ const useStyles = createStylesHook(palette => ({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  voiceIndicator: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},
+  belowOverlayBar: {marginTop: MIN_TOUCH_SIZE + SPACING.sm},
+  subtitle: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},
   backButton: {marginRight: 'auto'},
   bottomPanel: {
     flexShrink: 1,

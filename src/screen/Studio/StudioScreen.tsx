@@ -1,39 +1,39 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, ScreenFrame} from '../../components';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useWakeLock} from '../../hooks/useWakeLock';
-import type {ScreenProps} from '../../utils/routes';
-import {ControlPanel} from './ControlPanel';
-import {CountPanel} from './CountPanel';
-import {ReferenceView} from './ReferenceView';
+import {useServices} from '../../services/ServicesContext';
+import type {RootStackParams, ScreenProps} from '../../utils/routes';
+import {ExternalStage} from './ExternalStage';
 import {StudioLayout} from './StudioLayout';
-import {usePracticeControls, type StartingPoint} from './usePracticeControls';
+import {usePractice} from './usePractice';
 import {useReference, type Reference} from './useReference';
+import {useSetQueue, type SetQueue} from './useSetQueue';
 
 interface StudioProps {
+  params: RootStackParams['Studio'];
   reference: Reference;
-  startingPoint: StartingPoint;
+  queue: SetQueue | null;
 }
 
-function Studio({reference, startingPoint}: StudioProps): ReactElement {
-  const controls = usePracticeControls(reference, startingPoint);
+function Studio({params, reference, queue}: StudioProps): ReactElement {
+  const {Presentation} = useServices().externalDisplay;
+  const isFocused = useIsFocused();
+  const practice = usePractice(params, reference, queue);
   useWakeLock();
   return (
-    <StudioLayout
-      title={reference.name}
-      subtitle={reference.setName}
-      playback={controls.playback}
-      picture={<ReferenceView reference={reference} controls={controls} />}
-      renderCount={numeralSize => (
-        <CountPanel
-          numeralSize={numeralSize}
-          reference={reference}
-          controls={controls}
+    <>
+      <StudioLayout practice={practice} />
+      {isFocused && (
+        <Presentation
+          renderContent={size => (
+            <ExternalStage practice={practice} displaySize={size} />
+          )}
         />
       )}
-      controlPanel={<ControlPanel reference={reference} controls={controls} />}
-    />
+    </>
   );
 }
 
@@ -42,10 +42,18 @@ export function StudioScreen({
 }: ScreenProps<'Studio'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const reference = useReference(params.refType, params.refId);
+  const queue = useSetQueue(
+    params.refType === 'set' ? params.refId : undefined,
+  );
+  const reference = useReference(params, queue);
 
   return reference ? (
-    <Studio key={params.refId} reference={reference} startingPoint={params} />
+    <Studio
+      key={params.refId}
+      params={params}
+      reference={reference}
+      queue={queue}
+    />
   ) : (
     <ScreenFrame title={t('studio.title')} onBack={navigation.goBack}>
       <EmptyState

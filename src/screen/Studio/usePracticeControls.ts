@@ -7,10 +7,12 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useClick} from '../../widgets/Click';
 import {usePlayback, type Playback, type TimeRange} from '../../widgets/Player';
 import type {Reference} from './useReference';
+import {useSetPlayback} from './useSetPlayback';
+import {advanceQueue, type SetQueue} from './useSetQueue';
 import {useSpeed, type SpeedControls} from './useSpeed';
 import {useStepping, type SteppingControls} from './useStepping';
 
-export interface StartingPoint {
+interface StartingPoint {
   positionMs?: number;
   loop?: TimeRange;
 }
@@ -39,6 +41,7 @@ export interface ControlsProps {
 /** Everything that the dancer can do to the reference in the Studio. */
 export function usePracticeControls(
   reference: Reference,
+  queue: SetQueue | null,
   {positionMs, loop}: StartingPoint,
 ): PracticeControls {
   const dispatch = useAppDispatch();
@@ -65,8 +68,10 @@ export function usePracticeControls(
     getCountIn: startMs =>
       countInEnabled ? planCountIn(sections, startMs) : null,
     onLap: () => speed.advanceScalingLap(),
+    onEnd: () => queue && advanceQueue(queue),
   });
-  const speed = useSpeed(playback);
+  useSetPlayback(queue, playback);
+  const speed = useSpeed(playback, queue?.startRate);
   const stepping = useStepping(playback, sections);
   useClick(playback, sections, clickEnabled);
 

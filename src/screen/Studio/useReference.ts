@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import type {CountSection} from '../../domain/count/types';
 import type {Move} from '../../domain/move/types';
-import type {ReferenceType} from '../../domain/progress/practice';
 import type {Routine} from '../../domain/routine/types';
 import {useAppSelector} from '../../hooks/useStore';
+import type {RootStackParams} from '../../utils/routes';
 import {
   getMoveRange,
   getMoveSource,
@@ -11,6 +11,10 @@ import {
   type PlaybackSource,
   type TimeRange,
 } from '../../widgets/Player';
+import type {SetQueue} from './useSetQueue';
+
+/** A page link has no known length, so a set gives it this turn. */
+const SET_PAGE_LINK_RANGE: TimeRange = {startMs: 0, endMs: 30_000};
 
 /** The move or routine that the Studio is playing. */
 export type Reference = (
@@ -18,25 +22,20 @@ export type Reference = (
 ) & {
   id: string;
   name: string;
-  /** The name of the set that the move was opened from. */
-  setName?: string;
   sections: CountSection[];
   source: PlaybackSource;
   range?: TimeRange;
 };
 
-/** A set resolves to its first move. Null when there is nothing to play. */
+/** A set resolves to the current move of `queue`. Null when there is nothing to play. */
 export function useReference(
-  refType: ReferenceType,
-  refId: string,
+  {refType, refId}: RootStackParams['Studio'],
+  queue: SetQueue | null,
 ): Reference | null {
   const routine = useAppSelector(state =>
     refType === 'routine' ? state.routines[refId] : undefined,
   );
-  const set = useAppSelector(state =>
-    refType === 'set' ? state.sets[refId] : undefined,
-  );
-  const moveId = refType === 'move' ? refId : set?.items[0]?.moveId;
+  const moveId = refType === 'move' ? refId : queue?.moveId;
   const move = useAppSelector(state =>
     moveId ? state.moves[moveId] : undefined,
   );
@@ -55,17 +54,13 @@ export function useReference(
     }
     if (move) {
       const {id, name, sections} = move;
-      return {
-        type: 'move',
-        move,
-        id,
-        name,
-        setName: set?.name,
-        sections,
-        source: getMoveSource(move),
-        range: getMoveRange(move),
-      };
+      const source = getMoveSource(move);
+      const range =
+        refType === 'set' && source.kind === 'silent'
+          ? SET_PAGE_LINK_RANGE
+          : getMoveRange(move);
+      return {type: 'move', move, id, name, sections, source, range};
     }
     return null;
-  }, [move, routine, set]);
+  }, [move, refType, routine]);
 }

@@ -20,24 +20,25 @@ export interface SpeedControls {
   advanceScalingLap(): void;
 }
 
-export function useSpeed({
-  loop,
-  range,
-  setLoop,
-  setRate,
-}: Playback): SpeedControls {
+/** `startRate` applies only on the paid tier. */
+export function useSpeed(
+  {loop, range, setLoop, setRate}: Playback,
+  startRate: number = FULL_RATE,
+): SpeedControls {
   const {isPro, requirePro} = usePlan();
   const [tempoScaling, setTempoScaling] = useState(DEFAULT_TEMPO_SCALING);
   const [scalingLapIndex, setScalingLapIndex] = useState<number | null>(null);
 
+  useEffect(
+    () => setRate(isPro ? startRate : FULL_RATE),
+    [isPro, setRate, startRate],
+  );
+
   useEffect(() => {
-    if (!isPro) {
-      setRate(FULL_RATE);
-    }
     if (!isPro || !loop) {
       setScalingLapIndex(null);
     }
-  }, [isPro, loop, setRate]);
+  }, [isPro, loop]);
 
   function startLap(scaling: TempoScaling, lapIndex: number): void {
     setScalingLapIndex(lapIndex);

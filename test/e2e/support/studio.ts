@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import type {Seed} from '../../../dev/automationTypes';
 import {saveMove} from '../../../src/core/slices/moves.slice';
+import {updateSettings} from '../../../src/core/slices/settings.slice';
 import {createSection} from '../../../src/domain/count/section';
 import type {Move} from '../../../src/domain/move/types';
 import {FULL_RATE, MIN_RATE} from '../../../src/domain/practice/speed';
@@ -8,6 +9,10 @@ import {buildMove} from '../../support/records';
 import {getButton, launchApp, openTab} from './app';
 
 const SLIDER_THUMB_WIDTH = 20;
+
+/** Seed this unless the test uses the camera, which is costly to decode. */
+export const CAMERA_OFF_ACTION = updateSettings({studioCameraEnabled: false});
+export const CAMERA_ON_ACTION = updateSettings({studioCameraEnabled: true});
 
 export async function openStudio(
   page: Page,
@@ -68,7 +73,7 @@ export async function dragSpeedSlider(page: Page, rate: number): Promise<void> {
   await page.mouse.up();
 }
 
-/** Opens the Studio on a 16 s clip at 120 BPM. */
+/** Opens the Studio on a 16 s clip at 120 BPM, with the camera off. */
 export async function launchStudioWithMove(
   page: Page,
   overrides: Partial<Move> = {},
@@ -83,7 +88,7 @@ export async function launchStudioWithMove(
   await launchApp(page, {
     files: {'media/clip.mp4': 'clip-120bpm.mp4'},
     ...seed,
-    actions: [saveMove(move), ...(seed.actions ?? [])],
+    actions: [saveMove(move), CAMERA_OFF_ACTION, ...(seed.actions ?? [])],
   });
   await openStudio(page, 'Moves', move.name);
   await getButton(page, 'Play').waitFor();
@@ -125,4 +130,19 @@ export function recordCueFlash(
     }
     return {text, startMs, endMs: media.currentTime * 1000};
   });
+}
+
+export function getSwitch(page: Page, name: string): Locator {
+  return page.getByRole('switch', {name, exact: true});
+}
+
+/** Resolves once the camera is delivering frames beneath the ghost. */
+export async function enableGhost(page: Page): Promise<void> {
+  await getSwitch(page, 'Ghost').click();
+  await page.getByRole('progressbar', {name: 'Ghost opacity'}).waitFor();
+  await page.waitForFunction(
+    () =>
+      document.querySelector<HTMLVideoElement>('[data-testid="camera-preview"]')
+        ?.currentTime,
+  );
 }

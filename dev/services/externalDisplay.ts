@@ -1,5 +1,0 @@
-import type {ExternalDisplayService} from '../../src/services/externalDisplay';
-
-export function createBrowserExternalDisplay(): ExternalDisplayService {
-  return {};
-}

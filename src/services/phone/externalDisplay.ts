@@ -1,3 +1,0 @@
-import type {ExternalDisplayService} from '../externalDisplay';
-
-export const phoneExternalDisplay: ExternalDisplayService = {};
