@@ -2,6 +2,7 @@ export const paywall = {
   title: 'Eightbook Pro',
   headline: {
     general: 'Get the whole studio',
+    subscribed: 'You have Eightbook Pro',
     moves: 'The free plan holds {{moves}} moves',
     routines: 'The free plan holds {{routines}} routines',
     slowPlayback: 'Slow it down with Pro',
@@ -18,9 +19,30 @@ export const paywall = {
     insights: 'Heart-rate zones and monthly insights',
     themes: 'Three more themes',
   },
+  choosePlan: 'Plan',
   plans: {monthly: 'Monthly', annual: 'Annual'},
   price: {monthly: '{{price}} a month', annual: '{{price}} a year'},
-  startTrial: 'Start {{days}}-day free trial',
+  trialLength: {
+    day_one: '{{count}} day free',
+    day_other: '{{count}} days free',
+    month_one: '{{count}} month free',
+    month_other: '{{count}} months free',
+  },
+  priceAfterTrial: '{{trialLength}}, then {{price}}',
+  renewal: '{{price}}. Renews until you cancel.',
+  renewalTerms:
+    'Your store account is charged when you subscribe, or when a free trial ends. The plan renews automatically unless you cancel in your store account at least 24 hours before the trial or the paid period ends. If Pro ends, you keep everything you made.',
+  currentPlan: 'Your plan',
+  startTrial: {
+    day: 'Start {{count}}-day free trial',
+    month: 'Start {{count}}-month free trial',
+  },
+  switchTo: {monthly: 'Switch to monthly', annual: 'Switch to annual'},
+  manage: 'Manage subscription',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  renewalUnconfirmed:
+    "The store can't be reached to confirm your renewal. Go online to keep Pro.",
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   outcome: {
@@ -28,8 +50,7 @@ export const paywall = {
     none: 'No subscription was found for this store account',
     pending:
       'Your purchase is waiting for approval. Pro starts once it goes through.',
-    refused:
-      "The store didn't accept the purchase. You are still on the free plan.",
+    refused: "The store didn't accept the purchase. Your plan hasn't changed.",
     unavailable: "The store can't be reached. Try again later.",
   },
 } as const;

@@ -12,10 +12,18 @@ function callBilling(
     billing: BillingService,
   ) => Promise<Subscription | PurchaseFailure>,
 ): BillingThunk {
-  return async (dispatch, _getState, {services}) => {
+  return async (dispatch, getState, {services}) => {
+    const initialEntitlement = getState().entitlement;
     const result = await sendRequest(services.billing);
     if (typeof result === 'string') {
       return result;
+    }
+    // Closing the store's sheet starts a query that may predate the purchase.
+    const {entitlement} = getState();
+    const isConfirmedMeanwhile =
+      entitlement !== initialEntitlement && entitlement.isPro;
+    if (isConfirmedMeanwhile && !result.isPro) {
+      return 'subscribed';
     }
     dispatch(
       cacheEntitlement({...result, lastCheckedAt: new Date().toISOString()}),

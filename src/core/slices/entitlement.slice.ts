@@ -17,8 +17,10 @@ export const entitlementSlice = createSlice({
   },
   selectors: {
     selectIsPro: entitlement => isPlanActive(entitlement, Date.now()),
+    selectActivePlan: entitlement =>
+      isPlanActive(entitlement, Date.now()) ? entitlement.plan : 'none',
   },
 });
 
 export const {cacheEntitlement} = entitlementSlice.actions;
-export const {selectIsPro} = entitlementSlice.selectors;
+export const {selectActivePlan, selectIsPro} = entitlementSlice.selectors;

@@ -1,4 +1,5 @@
-export type PlanId = 'monthly' | 'annual';
+export const PLAN_IDS = ['annual', 'monthly'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
 
 export interface Subscription {
   isPro: boolean;
@@ -21,5 +22,16 @@ export function isPlanActive(entitlement: Entitlement, nowMs: number): boolean {
     entitlement.isPro &&
     entitlement.expiresAt !== undefined &&
     nowMs <= Date.parse(entitlement.expiresAt) + OFFLINE_GRACE_MS
+  );
+}
+
+/** True when `expiresAt` has passed but the plan is still honoured. */
+export function isInOfflineGrace(
+  entitlement: Entitlement,
+  nowMs: number,
+): boolean {
+  return (
+    isPlanActive(entitlement, nowMs) &&
+    !isPlanActive(entitlement, nowMs + OFFLINE_GRACE_MS)
   );
 }

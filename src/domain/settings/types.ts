@@ -1,4 +1,11 @@
-export type ThemeId = 'daylight' | 'blackBox' | 'pointe' | 'cypher' | 'milonga';
+export const THEME_IDS = [
+  'daylight',
+  'blackBox',
+  'pointe',
+  'cypher',
+  'milonga',
+] as const;
+export type ThemeId = (typeof THEME_IDS)[number];
 export type HandsFreeMode = 'off' | 'voice' | 'gesture';
 
 export interface Settings {

@@ -1,64 +1,50 @@
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Banner,
-  Button,
-  Card,
-  ListRow,
-  ScreenFrame,
-  Spinner,
-} from '../../components';
-import {
-  purchasePlan,
-  restorePurchases,
-  type BillingOutcome,
-} from '../../core/plan/billingThunks';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Banner, Button, ScreenFrame, Spinner} from '../../components';
+import type {BillingOutcome} from '../../core/plan/billingThunks';
+import {selectActivePlan} from '../../core/slices/entitlement.slice';
 import {FREE_LIMITS} from '../../domain/plan/access';
 import type {PlanId} from '../../domain/plan/entitlement';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useBilling} from '../../hooks/useBilling';
+import {useAppSelector} from '../../hooks/useStore';
 import type {Product} from '../../services/billing';
-import {useServices} from '../../services/ServicesContext';
 import type {ScreenProps} from '../../utils/routes';
-import {showToast} from '../../utils/toast';
-import {PAYWALL_BENEFITS} from './paywallBenefits';
+import {SPACING} from '../../utils/sizes';
+import {BenefitList} from './BenefitList';
+import {LegalNotice} from './LegalNotice';
 import {PlanOption} from './PlanOption';
-import {StyleSheet} from 'react-native';
+import {formatTrialLength} from './productLabels';
+import {PurchaseButton} from './PurchaseButton';
+import {useProducts} from './useProducts';
 
 export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
   const {t} = useTranslation();
-  const {billing} = useServices();
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const [products, setProducts] = useState<
-    Product[] | 'loading' | 'unavailable'
-  >('loading');
-  const [planId, setPlanId] = useState<PlanId>('annual');
-  const [isBusy, setIsBusy] = useState(false);
+  const {activeRequest, requestPurchase, requestRestore, openStorePage} =
+    useBilling();
+  const activePlan = useAppSelector(selectActivePlan);
+  const isSubscribed = activePlan !== 'none';
+  const {status, products, loadProducts} = useProducts(isSubscribed);
+  const [chosenPlan, setChosenPlan] = useState<PlanId>();
 
-  const loadProducts = useCallback(() => {
-    setProducts('loading');
-    billing.getProducts().then(setProducts);
-  }, [billing]);
-  useEffect(loadProducts, [loadProducts]);
+  const selectedProduct: Product | undefined =
+    products.find(({planId}) => planId === (chosenPlan ?? activePlan)) ??
+    products[0];
+  const canPurchase =
+    selectedProduct !== undefined && selectedProduct.planId !== activePlan;
+  const isBusy = activeRequest !== null;
+  const headline = isSubscribed
+    ? 'subscribed'
+    : (route.params?.reason ?? 'general');
 
-  async function reportOutcome(
-    request: Promise<BillingOutcome>,
-  ): Promise<void> {
-    setIsBusy(true);
-    const outcome = await request;
-    setIsBusy(false);
-    if (outcome === 'subscribed') {
-      showToast('success', t('paywall.outcome.subscribed'));
+  function closeIfSubscribed(outcome: BillingOutcome): void {
+    // The dancer may have left this screen while the request was pending.
+    if (outcome === 'subscribed' && navigation.isFocused()) {
       navigation.goBack();
-    } else if (outcome !== 'cancelled') {
-      showToast('info', t(`paywall.outcome.${outcome}`));
     }
   }
-
-  const plans = Array.isArray(products) ? products : [];
-  const selectedPlan = plans.find(product => product.planId === planId);
 
   return (
     <ScreenFrame
@@ -66,38 +52,42 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
       onBack={navigation.goBack}
       footer={
         <>
-          <Button
-            label={
-              selectedPlan?.trialDays
-                ? t('paywall.startTrial', {days: selectedPlan.trialDays})
-                : t('paywall.subscribe')
-            }
-            disabled={!selectedPlan}
-            isBusy={isBusy}
-            onPress={() => reportOutcome(dispatch(purchasePlan(planId)))}
-          />
-          <Button
-            label={t('paywall.restore')}
-            variant="plain"
-            isCompact
-            disabled={isBusy}
-            onPress={() => reportOutcome(dispatch(restorePurchases()))}
-          />
+          {canPurchase && (
+            <PurchaseButton
+              product={selectedProduct}
+              isSwitch={isSubscribed}
+              isBusy={activeRequest === 'purchase'}
+              disabled={isBusy}
+              onPress={() =>
+                requestPurchase(selectedProduct.planId).then(closeIfSubscribed)
+              }
+            />
+          )}
+          {isSubscribed && !canPurchase && (
+            <Button
+              label={t('paywall.manage')}
+              icon="open-in-new"
+              onPress={() => openStorePage('subscriptions')}
+            />
+          )}
+          {!isSubscribed && (
+            <Button
+              label={t('paywall.restore')}
+              variant="plain"
+              isCompact
+              isBusy={activeRequest === 'restore'}
+              disabled={isBusy}
+              onPress={() => requestRestore().then(closeIfSubscribed)}
+            />
+          )}
         </>
       }>
-      <AppText variant="title" align="center">
-        {t(
-          `paywall.headline.${route.params?.reason ?? 'general'}`,
-          FREE_LIMITS,
-        )}
+      <AppText role="heading" variant="title" align="center">
+        {t(`paywall.headline.${headline}`, FREE_LIMITS)}
       </AppText>
-      <Card style={styles.benefits}>
-        {PAYWALL_BENEFITS.map(({id, icon}) => (
-          <ListRow key={id} icon={icon} title={t(`paywall.benefits.${id}`)} />
-        ))}
-      </Card>
-      {products === 'loading' && <Spinner />}
-      {products === 'unavailable' && (
+      <BenefitList />
+      {status === 'loading' && <Spinner />}
+      {status === 'unavailable' && (
         <Banner type="warning" message={t('paywall.outcome.unavailable')}>
           <Button
             label={t('common.retry')}
@@ -107,16 +97,30 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
           />
         </Banner>
       )}
-      {plans.map(product => (
-        <PlanOption
-          key={product.planId}
-          product={product}
-          isSelected={product === selectedPlan}
-          onSelect={() => setPlanId(product.planId)}
-        />
-      ))}
+      {status === 'ready' && (
+        <View
+          role="radiogroup"
+          aria-label={t('paywall.choosePlan')}
+          style={styles.plans}>
+          {products.map(product => (
+            <PlanOption
+              key={product.planId}
+              product={product}
+              note={
+                product.planId === activePlan
+                  ? t('paywall.currentPlan')
+                  : formatTrialLength(product, t)
+              }
+              isSelected={product === selectedProduct}
+              disabled={isBusy}
+              onSelect={() => setChosenPlan(product.planId)}
+            />
+          ))}
+        </View>
+      )}
+      <LegalNotice onOpenTerms={() => openStorePage('terms')} />
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({benefits: {gap: 0}});
+const styles = StyleSheet.create({plans: {gap: SPACING.sm}});

@@ -1,19 +1,25 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon, ListRow} from '../../components';
+import {AppText, Icon, ListRow} from '../../components';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import type {Product} from '../../services/billing';
 import {RADIUS, SPACING} from '../../utils/sizes';
+import {formatPrice} from './productLabels';
 
 interface PlanOptionProps {
   product: Product;
+  /** Displayed at the end of the row. */
+  note?: string;
   isSelected: boolean;
+  disabled: boolean;
   onSelect(): void;
 }
 
 export function PlanOption({
   product,
+  note,
   isSelected,
+  disabled,
   onSelect,
 }: PlanOptionProps): ReactElement {
   const {t} = useTranslation();
@@ -23,15 +29,25 @@ export function PlanOption({
       role="radio"
       aria-checked={isSelected}
       title={t(`paywall.plans.${product.planId}`)}
-      subtitle={t(`paywall.price.${product.planId}`, {
-        price: product.displayPrice,
-      })}
+      subtitle={formatPrice(product, t)}
       leading={
         <Icon
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
           tone={isSelected ? 'accent' : 'textMuted'}
         />
       }
+      trailing={
+        note !== undefined && (
+          <AppText
+            variant="caption"
+            tone="accent"
+            align="right"
+            style={styles.note}>
+            {note}
+          </AppText>
+        )
+      }
+      disabled={disabled}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     />
@@ -47,5 +63,6 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.divider,
     backgroundColor: palette.surface,
   },
+  note: {maxWidth: '40%'},
   selected: {borderColor: palette.accent},
 }));

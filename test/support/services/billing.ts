@@ -8,12 +8,13 @@ import type {
   Product,
   PurchaseFailure,
 } from '../../../src/services/billing';
+import {APP_STORE_URLS} from '../../../src/services/phone/billing/appStore';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = {monthly: 30, annual: 365};
 const PRODUCTS: Product[] = [
-  {planId: 'annual', displayPrice: '$29.99', trialDays: 7},
-  {planId: 'monthly', displayPrice: '$4.99', trialDays: 7},
+  {planId: 'annual', displayPrice: '$29.99', trial: {count: 7, unit: 'day'}},
+  {planId: 'monthly', displayPrice: '$4.99', trial: {count: 7, unit: 'day'}},
 ];
 
 /** The simulated app store. Callers change these fields to steer it. */
@@ -21,6 +22,11 @@ export interface LocalAppStore {
   subscription: Subscription;
   readonly isReachable: boolean;
   readonly purchaseOutcome: 'accepted' | PurchaseFailure;
+}
+
+interface LocalBilling extends BillingService {
+  appStore: LocalAppStore;
+  emitPurchasesChanged(): void;
 }
 
 export function createSubscription(plan: PlanId | 'none'): Subscription {
@@ -41,7 +47,8 @@ export function createLocalBilling(
     isReachable: true,
     purchaseOutcome: 'accepted',
   },
-): BillingService & {appStore: LocalAppStore} {
+): LocalBilling {
+  const listeners = new Set<() => void>();
   const readSubscription = async (): Promise<Subscription | 'unavailable'> =>
     appStore.isReachable ? appStore.subscription : 'unavailable';
 
@@ -60,5 +67,11 @@ export function createLocalBilling(
     },
     restore: readSubscription,
     getEntitlement: readSubscription,
+    subscribeToPurchases(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitPurchasesChanged: () => listeners.forEach(listener => listener()),
+    storeUrls: APP_STORE_URLS,
   };
 }

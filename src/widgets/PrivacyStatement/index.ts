@@ -1,0 +1,1 @@
+export {PrivacyStatement} from './PrivacyStatement';
