@@ -1,1 +1,77 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Profile',
+  cv: 'Dance CV',
+  name: 'Your name',
+  addName: 'Add your name',
+  nameHint: 'It heads your CV.',
+  sections: {
+    credit: 'Credits',
+    affiliation: 'Affiliations',
+    result: 'Results',
+  },
+  emptySection: {
+    credit: 'Pieces that you choreographed, performed or taught.',
+    affiliation: 'Companies and crews that you have danced with.',
+    result: 'Where you placed in competitions and battles.',
+  },
+  addEntry: {
+    credit: 'Add a credit',
+    affiliation: 'Add an affiliation',
+    result: 'Add a result',
+  },
+  dateRange: '{{start}} – {{end}}',
+  present: 'present',
+  playRoutine: 'Play {{name}}',
+  linkedRoutine: 'Routine: {{name}}',
+  editor: {
+    title: {
+      credit: 'Edit credit',
+      affiliation: 'Edit affiliation',
+      result: 'Edit result',
+    },
+    fields: {title: 'Title', organisation: 'Organisation', role: 'Role'},
+    placeholders: {
+      credit: {
+        title: 'The piece, show or video',
+        organisation: 'Theatre, school or artist',
+        role: 'Choreographer, soloist…',
+      },
+      affiliation: {
+        title: 'The company or crew',
+        organisation: 'Its school, studio or city',
+        role: 'Member, captain…',
+      },
+      result: {
+        title: '1st place, house solo',
+        organisation: 'The competition',
+        role: 'Dancer, choreographer…',
+      },
+    },
+    startDate: 'Start date',
+    endDate: 'End date',
+    optional: 'Optional',
+    stillMember: 'Present',
+    routine: 'Linked routine',
+    chooseRoutine: 'Link a routine',
+    routineHint: 'Play it from your CV as video proof',
+    noRoutine: 'No routine',
+    noRoutines: 'Build a routine in the Routines tab, then link it here.',
+    delete: 'Delete entry',
+    deleteTitle: 'Delete “{{title}}”?',
+    titleRequired: 'Give this entry a title',
+    tooLong: 'Use {{maxLength}} characters or fewer',
+    startRequired: 'Choose a start date',
+    endBeforeStart: "The end date can't be before the start date",
+  },
+  export: {
+    title: 'Export CV',
+    format: 'Format',
+    formats: {pdf: 'PDF', png: 'Image (PNG)'},
+    fileName: '{{name}} - dance CV',
+    shareImage: 'Share image',
+    imageFailed: "The image couldn't be shared. Try again.",
+    tooLongTitle: 'Too long for one image',
+    tooLongMessage:
+      'An image holds up to {{maxCount}} entries. The PDF holds them all.',
+  },
+} as const;

@@ -10,6 +10,8 @@ interface PreviewLayoutProps {
   /** Displayed over the pages. */
   caption?: string;
   secondaryAction?: ReactNode;
+  /** Defaults to "Share PDF". */
+  shareLabel?: string;
   isSharing?: boolean;
   /** Absent until there is a file to share. */
   onShare?(): void;
@@ -19,6 +21,7 @@ interface PreviewLayoutProps {
 export function PreviewLayout({
   caption,
   secondaryAction,
+  shareLabel,
   isSharing,
   onShare,
   children,
@@ -39,7 +42,7 @@ export function PreviewLayout({
       <View style={styles.actions}>
         {secondaryAction}
         <Button
-          label={t('handout.document.share')}
+          label={shareLabel ?? t('handout.document.share')}
           icon={isPro ? 'export-variant' : 'lock'}
           isBusy={isSharing}
           disabled={isPro && !onShare}

@@ -1,3 +1,7 @@
-export function createFakeViewCapture(_files) {
-  return {};
+export function createFakeViewCapture(files) {
+  return {
+    writePng: jest.fn((_view, targetPath) =>
+      files.writeFile(targetPath, 'PNG', 'utf8'),
+    ),
+  };
 }
