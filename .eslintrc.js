@@ -21,7 +21,6 @@ const PHONE_ONLY_PACKAGES = [
   'expo-speech-recognition',
   'react-native-create-thumbnail',
   'react-native-date-picker',
-  'react-native-external-display',
   'react-native-fast-tflite',
   'react-native-health-connect',
   'react-native-html-to-pdf',
