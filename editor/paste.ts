@@ -3,8 +3,8 @@ import {Plugin} from '@tiptap/pm/state';
 import type {EditorView} from '@tiptap/pm/view';
 import {cleanWorkbookHtml} from '../src/domain/workbook/cleanWorkbookHtml';
 import {
+  fitsWorkbookLimit,
   formatPictureHtml,
-  MAX_WORKBOOK_LENGTH,
 } from '../src/domain/workbook/notes/markup';
 import {
   convertPastedHtml,
@@ -59,7 +59,7 @@ async function pasteFiles(
 /** Returns false to leave the paste to ProseMirror and `transformPastedHTML`. */
 function pasteClipboard(view: EditorView, clipboard: DataTransfer): boolean {
   const text = clipboard.getData('text/plain');
-  if (text.length > MAX_WORKBOOK_LENGTH) {
+  if (!fitsWorkbookLimit(text)) {
     postToHost({type: 'problem', problem: 'tooLarge'});
     return true;
   }

@@ -1,12 +1,12 @@
 import {DOMSerializer, type Node} from '@tiptap/pm/model';
 import {cleanWorkbookHtml} from '../src/domain/workbook/cleanWorkbookHtml';
 import {findChangedRange} from '../src/domain/workbook/notes/findChangedRange';
+import {getByteLength} from '../src/domain/workbook/notes/markup';
 import type {HtmlSplice} from '../src/domain/workbook/notes/messages';
 
 // An edit shares every untouched node with the previous document, so caching by
 // node means that a keystroke serializes only its own paragraph.
 const htmlCache = new WeakMap<Node, string>();
-const lengthCache = new WeakMap<Node, number>();
 
 /** A list, list item or quote. */
 function isContainer(node: Node): boolean {
@@ -48,20 +48,33 @@ export function serializeBlocks(nodes: readonly Node[]): string {
   return nodes.map(serializeBlock).join('');
 }
 
-function measureBlock(node: Node): number {
-  let length = lengthCache.get(node);
-  if (length === undefined) {
-    const contentLength = isContainer(node) ? measureBlocks(node.children) : 0;
-    length = getOwnHtml(node).length + contentLength;
-    lengthCache.set(node, length);
+type BlockMeasurer = (nodes: readonly Node[]) => number;
+
+/** The result equals `measureHtml(serializeBlocks(nodes))`, cached by node. */
+function createBlockMeasurer(
+  measureHtml: (html: string) => number,
+): BlockMeasurer {
+  const sizeCache = new WeakMap<Node, number>();
+
+  function measureBlock(node: Node): number {
+    let size = sizeCache.get(node);
+    if (size === undefined) {
+      const contentSize = isContainer(node) ? measureBlocks(node.children) : 0;
+      size = measureHtml(getOwnHtml(node)) + contentSize;
+      sizeCache.set(node, size);
+    }
+    return size;
   }
-  return length;
+
+  function measureBlocks(nodes: readonly Node[]): number {
+    return nodes.reduce((total, node) => total + measureBlock(node), 0);
+  }
+
+  return measureBlocks;
 }
 
-/** The length of `serializeBlocks(nodes)`. */
-export function measureBlocks(nodes: readonly Node[]): number {
-  return nodes.reduce((total, node) => total + measureBlock(node), 0);
-}
+const countHtmlCharacters = createBlockMeasurer(html => html.length);
+export const countHtmlBytes = createBlockMeasurer(getByteLength);
 
 /** The splice that turns the HTML of `oldNodes`, at `offset`, into that of `newNodes`. */
 export function diffBlocks(
@@ -72,7 +85,7 @@ export function diffBlocks(
   const {start, oldEnd, newEnd} = findChangedRange(oldNodes, newNodes);
   const removed = oldNodes.slice(start, oldEnd);
   const added = newNodes.slice(start, newEnd);
-  const from = offset + measureBlocks(oldNodes.slice(0, start));
+  const from = offset + countHtmlCharacters(oldNodes.slice(0, start));
 
   const isWithinOneContainer =
     removed.length === 1 &&
@@ -85,5 +98,9 @@ export function diffBlocks(
         added[0].children,
         from + getOpenTagLength(added[0]),
       )
-    : {from, to: from + measureBlocks(removed), html: serializeBlocks(added)};
+    : {
+        from,
+        to: from + countHtmlCharacters(removed),
+        html: serializeBlocks(added),
+      };
 }

@@ -2,13 +2,14 @@ import {Extension} from '@tiptap/core';
 import {Plugin, type Transaction} from '@tiptap/pm/state';
 import {MAX_WORKBOOK_LENGTH} from '../src/domain/workbook/notes/markup';
 import {postToHost} from './bridge';
-import {measureBlocks} from './serialize';
+import {countHtmlBytes} from './serialize';
 
 /** Notes that are already over the limit may still shrink. */
 function exceedsLimit({before, doc}: Transaction): boolean {
-  const length = measureBlocks(doc.children);
+  const byteCount = countHtmlBytes(doc.children);
   return (
-    length > MAX_WORKBOOK_LENGTH && length > measureBlocks(before.children)
+    byteCount > MAX_WORKBOOK_LENGTH &&
+    byteCount > countHtmlBytes(before.children)
   );
 }
 

@@ -1,7 +1,15 @@
 import escape from 'lodash/escape';
 
-/** The 1 MB limit, in characters of HTML. */
+/** The 1 MB limit, in UTF-8 bytes of HTML. */
 export const MAX_WORKBOOK_LENGTH = 1024 * 1024;
+
+export function getByteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+export function fitsWorkbookLimit(html: string): boolean {
+  return getByteLength(html) <= MAX_WORKBOOK_LENGTH;
+}
 
 export type ChipType = 'count' | 'move';
 
