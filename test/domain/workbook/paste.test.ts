@@ -57,6 +57,21 @@ describe('pasted HTML', () => {
       '<h2>Verse</h2><p>hit</p>',
     ],
     [
+      'a link keeps its address as text',
+      '<p>See <a href="https://example.org/v?id=1&amp;t=8"><b>the</b> video</a>.</p>',
+      '<p>See <strong>the</strong> video (https://example.org/v?id=1&amp;t=8).</p>',
+    ],
+    [
+      'a link that shows its address does not repeat it',
+      '<a href="https://www.example.org/">example.org</a>',
+      '<p>example.org</p>',
+    ],
+    [
+      'a link without a web address or without text adds nothing',
+      '<a href="#chorus">Chorus</a><a href="https://example.org"> </a>',
+      '<p>Chorus</p>',
+    ],
+    [
       'each div is a paragraph',
       'a<div>b</div><div>c<br>d</div>',
       '<p>a</p><p>b</p><p>c<br>d</p>',

@@ -27,6 +27,7 @@ import {
 const BLOCK_TAG =
   /^(p|div|h[1-6]|ul|ol|li|blockquote|pre|tr|hr|dt|dd|caption|figcaption|section|article)$/;
 const HEADING_TAG = /^h[1-6]$/;
+const WEB_SCHEME = /^https?:\/\//i;
 const CELL_SEPARATOR = ' | ';
 
 /** What a node inherits from its ancestors. */
@@ -60,6 +61,20 @@ function isTableCell(element: HtmlElement): boolean {
 /** Google Docs draws each check box as an image. */
 function isPicture({name, attribs}: HtmlElement): boolean {
   return name === 'img' && attribs['aria-roledescription'] !== 'checkbox';
+}
+
+/** Ignores the parts of a web address that its link text often omits. */
+function shortenUrl(url: string): string {
+  return url.replace(WEB_SCHEME, '').replace(/^www\.|\/$/g, '');
+}
+
+/** Empty unless `link` has a web address that its text does not show. */
+function formatLinkSuffix(link: HtmlElement): string {
+  const url = link.attribs.href?.trim() ?? '';
+  const text = DomUtils.textContent(link).trim();
+  return WEB_SCHEME.test(url) && text && shortenUrl(text) !== shortenUrl(url)
+    ? ` (${url})`
+    : '';
 }
 
 function inheritContext(
@@ -126,7 +141,8 @@ export function listPastedPictureSources(html: string): string[] {
 
 /**
  * Rewrites another app's HTML as Workbook HTML, keeping only its structure. A
- * table row becomes a line. A picture is kept if `pictureNames` has its `src`.
+ * table row becomes a line, and a link becomes text followed by its address.
+ * A picture is kept if `pictureNames` has its `src`.
  */
 export function convertPastedHtml(
   html: string,
@@ -157,6 +173,12 @@ export function convertPastedHtml(
       addLine(formatPictureHtml(pictureName, attribs.alt), parent);
     } else if (name === 'br') {
       runs.push({text: '\n', style: PLAIN_STYLE});
+    } else if (name === 'a') {
+      visitNodes(children, context);
+      const suffix = formatLinkSuffix(element);
+      if (suffix) {
+        runs.push({text: suffix, style: parent.style});
+      }
     } else if (isTableCell(element) && DomUtils.prevElementSibling(element)) {
       runs.push({text: CELL_SEPARATOR, style: PLAIN_STYLE});
       visitNodes(children, context);
