@@ -30,10 +30,15 @@ async function submitMeasurement() {
   fireEvent(view, 'message', JSON.stringify(MEASUREMENT));
 }
 
-test('export opens the Paywall on the free tier', async () => {
-  await openHandout('none');
+test('the free tier previews the PDF, and sharing opens the Paywall', async () => {
+  const {share} = await openHandout('none');
+  await submitMeasurement();
+  await screen.findByLabelText('PDF preview');
+
+  await pressButton('Share PDF');
 
   expect(await screen.findByText('Share and print with Pro')).toBeOnTheScreen();
+  expect(share.shareFile).not.toHaveBeenCalled();
 });
 
 test("shares the previewed file under the routine's name", async () => {
@@ -67,4 +72,15 @@ test('names a full disk, and tries again', async () => {
   await submitMeasurement();
 
   expect(await screen.findByLabelText('PDF preview')).toBeOnTheScreen();
+});
+
+test('choosing a blank sheet prints the document again', async () => {
+  await openHandout();
+  await pressButton('Options');
+  fireEvent.press(screen.getByRole('switch', {name: /^Blank sheet/}));
+  await pressButton('Done');
+  await submitMeasurement();
+
+  const {path} = (await screen.findByLabelText('PDF preview')).props;
+  expect(path).toMatch(/blank/);
 });

@@ -10,7 +10,6 @@ import {
 } from '../../components';
 import type {Routine} from '../../domain/routine/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {usePlan} from '../../hooks/usePlan';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../utils/routes';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../utils/sizes';
@@ -30,7 +29,6 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const {requirePro} = usePlan();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [segment, setSegment] = useState<Segment>('notes');
   const [areVersionsOpen, setAreVersionsOpen] = useState(false);
@@ -48,12 +46,6 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
     dismissKeyboard();
     dock.closeMove();
     setSegment(value);
-  }
-
-  function openHandout(): void {
-    if (requirePro('export')) {
-      navigation.navigate('Handout', {routineId: routine.id});
-    }
   }
 
   const actions = isKeyboardOpen ? (
@@ -75,7 +67,7 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
       <IconButton
         icon="printer-outline"
         label={t('workbook.classPdf')}
-        onPress={openHandout}
+        onPress={() => navigation.navigate('Handout', {routineId: routine.id})}
       />
     </>
   );
