@@ -1,15 +1,10 @@
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {createSection} from '../../src/domain/count/section';
-import {buildClassRoutine, buildCountNote} from '../support/classRoutine';
+import {buildCountNote} from '../support/classRoutine';
 import {buildMove, buildRoutine} from '../support/records';
 import {findAccessibilityViolations} from './support/accessibility';
-import {
-  getButton,
-  getVisibleText,
-  launchApp,
-  readStoredState,
-} from './support/app';
+import {getButton, getVisibleText, launchApp} from './support/app';
 import {getCell, getNoteField, openCountSheet} from './support/countSheet';
 import {printHtml, readPdfPages, shareDocument} from './support/pdf';
 import {expect, test} from './support/test';
@@ -71,20 +66,7 @@ test('a teacher writes counts to the music and prints them', async ({
   expect(text).toMatch(
     /120 BPM.* prep Front row Shuffle .* kick 1& flick .*90 BPM/,
   );
-});
-
-test('saves a note while the editor is still open', async ({page}) => {
-  const routine = buildRoutine();
-  await launchCountSheet(page, routine);
-
-  await getCell(page, 2, 3).click();
-  await page.keyboard.type('hit');
-
-  await expect
-    .poll(
-      async () => (await readStoredState(page)).routines[routine.id].countNotes,
-    )
-    .toMatchObject([{atMs: 5000, text: 'hit'}]);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
 test('typing continues at the end of an existing note', async ({page}) => {
@@ -93,7 +75,7 @@ test('typing continues at the end of an existing note', async ({page}) => {
     buildRoutine({countNotes: [buildCountNote(0, 'step')]}),
   );
 
-  await getButton(page, 'Edit note: step').click();
+  await getCell(page, 1, 1).click();
   await page.keyboard.type(' left');
 
   await expect(getNoteField(page)).toHaveValue('step left');
@@ -133,22 +115,6 @@ test('stays on the edited eight while the music plays on', async ({page}) => {
   await expect(getCell(page, 1, 1)).toBeInViewport();
 });
 
-test('opens an eight in the Studio, with its notes beside the count', async ({
-  page,
-}) => {
-  await launchCountSheet(page, buildClassRoutine(4, move.id));
-
-  await getButton(page, 'Options for Eight 2').click();
-  await getButton(page, 'Open in the Studio').click();
-
-  await expect(page.getByRole('group', {name: 'Count notes'})).toContainText(
-    'start2',
-  );
-  await expect(
-    getVisibleText(page, 'Next: ball change (Eight 2 · 3&)'),
-  ).toBeVisible();
-});
-
 test('keeps the cells of a 16-count cycle large enough on a small phone', async ({
   page,
 }) => {
@@ -162,26 +128,4 @@ test('keeps the cells of a 16-count cycle large enough on a small phone', async 
 
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   expect(x + width).toBeLessThanOrEqual(320);
-});
-
-test('asks before a copy replaces the notes of another eight', async ({
-  page,
-}) => {
-  const countNotes = [
-    buildCountNote(500, 'kick'),
-    buildCountNote(6000, 'slide'),
-  ];
-  await launchCountSheet(page, buildRoutine({countNotes}));
-
-  await getButton(page, 'Options for Eight 1').click();
-  await getButton(page, 'Copy notes to another eight').click();
-  await getButton(page, /^Eight 2 .*1 note$/).click();
-  await expect(
-    getVisibleText(page, 'Its 1 note will be deleted.'),
-  ).toBeVisible();
-  await getButton(page, 'Replace').click();
-
-  await expect(
-    getRow(page, 2).getByRole('button', {name: /^Edit note/}),
-  ).toHaveText(['kick']);
 });

@@ -1,8 +1,18 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {openLibrary} from '../../src/core/persistence/openLibrary';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {buildCountNote} from '../support/classRoutine';
-import {pressButton} from '../support/interactions';
+import {
+  chooseSheetAction,
+  pressButton,
+  typeText,
+} from '../support/interactions';
 import {openWorkbook} from '../support/openWorkbook';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
@@ -56,4 +66,58 @@ test('names the length limit when a note reaches it', async () => {
   expect(
     screen.getByText(/A count note holds 500 characters/),
   ).toBeOnTheScreen();
+});
+
+test('saves a note while the editor is still open', async () => {
+  const readNotes = await renderCountSheet();
+  await pressButton('Eight 2, count 3');
+
+  await typeText('Note for Eight 2 · 3', 'hit');
+
+  await waitFor(async () =>
+    expect(await readNotes()).toMatchObject([{atMs: 5000, text: 'hit'}]),
+  );
+});
+
+test('a tapped note opens without the keyboard, which would hide its moment', async () => {
+  await renderCountSheet([buildCountNote(500, 'kick')]);
+  TextInput.prototype.focus.mockClear();
+
+  await pressButton('Edit note: kick');
+
+  expect(screen.getByDisplayValue('kick')).toHaveProp('autoFocus', false);
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+});
+
+test('opens an eight in the Studio, with its notes beside the count', async () => {
+  await renderCountSheet([
+    buildCountNote(4000, 'kick'),
+    buildCountNote(5250, 'ball change'),
+  ]);
+
+  await pressButton('Options for Eight 2');
+  await chooseSheetAction('Open in the Studio');
+
+  expect(await screen.findByLabelText('Count notes')).toHaveTextContent(
+    'kickNext: ball change (Eight 2 · 3&)',
+  );
+});
+
+test('asks before a copy replaces the notes of another eight', async () => {
+  await renderCountSheet([
+    buildCountNote(500, 'kick'),
+    buildCountNote(6000, 'slide'),
+  ]);
+
+  await pressButton('Options for Eight 1');
+  await chooseSheetAction('Copy notes to another eight');
+  await pressButton(/0:04 · 1 note$/);
+  expect(screen.getByText('Its 1 note will be deleted.')).toBeOnTheScreen();
+  await pressButton('Replace');
+
+  expect(
+    within(screen.getByLabelText('Eight 2')).getByRole('button', {
+      name: /^Edit note/,
+    }),
+  ).toHaveTextContent('kick');
 });

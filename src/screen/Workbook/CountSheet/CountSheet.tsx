@@ -52,8 +52,14 @@ export function CountSheet({routine, playback}: CountSheetProps): ReactElement {
   const {clock, isPlaying, loop, play, seekTo, setLoop} = playback;
   const {margin, maxCountsPerLine} = getRowLayout(useWindowDimensions().width);
   const moves = useAppSelector(state => state.moves);
-  const {openedNote, openPosition, openNote, closeEditor, saveNote} =
-    useNoteEditor(routine.id);
+  const {
+    openedNote,
+    shouldFocus,
+    openPosition,
+    openNote,
+    closeEditor,
+    saveNote,
+  } = useNoteEditor(routine.id);
   const [menu, setMenu] = useState({atMs: 0, isOpen: false});
 
   const grid = getSheetGrid(routine);
@@ -137,6 +143,7 @@ export function CountSheet({routine, playback}: CountSheetProps): ReactElement {
         <NoteEditor
           grid={grid}
           note={openedNote}
+          shouldFocus={shouldFocus}
           onChange={saveNote}
           onNavigate={actions.editPosition}
           onClose={closeEditor}

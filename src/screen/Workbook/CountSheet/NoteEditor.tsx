@@ -27,6 +27,7 @@ const LENGTH_NOTICE_THRESHOLD = MAX_COUNT_NOTE_LENGTH - 50;
 interface NoteEditorProps {
   grid: SheetGrid;
   note: CountNote;
+  shouldFocus: boolean;
   onChange(note: CountNote): void;
   onNavigate(position: SheetPosition): void;
   onClose(): void;
@@ -36,6 +37,7 @@ interface NoteEditorProps {
 export function NoteEditor({
   grid,
   note,
+  shouldFocus,
   onChange,
   onNavigate,
   onClose,
@@ -56,10 +58,12 @@ export function NoteEditor({
     `countSheet.editor.${row.eight ? 'eight' : 'rest'}Placeholder`,
   );
 
+  useEffect(() => setDraft({note, text: note.text}), [note]);
   useEffect(() => {
-    inputRef.current?.focus();
-    setDraft({note, text: note.text});
-  }, [note]);
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [note, shouldFocus]);
 
   function navigateTo(target: SheetPosition | null): void {
     if (target) {
@@ -106,7 +110,7 @@ export function NoteEditor({
         />
         <TextInput
           ref={inputRef}
-          autoFocus
+          autoFocus={shouldFocus}
           multiline
           aria-label={t('countSheet.editor.label', {
             position: formatPositionLabel(position, t),

@@ -17,6 +17,8 @@ const SAVE_INTERVAL_MS = 500;
 interface NoteEditorState {
   /** The note as it was opened. A new one is stored only once it is edited. */
   openedNote: CountNote | null;
+  /** False after `openNote`: the keyboard would hide the player, which shows its moment. */
+  shouldFocus: boolean;
   openPosition(position: SheetPosition): void;
   openNote(noteId: string): void;
   closeEditor(): void;
@@ -27,6 +29,7 @@ export function useNoteEditor(routineId: string): NoteEditorState {
   const store = useAppStore();
   const {createId} = useServices();
   const [openedNote, setOpenedNote] = useState<CountNote | null>(null);
+  const [shouldFocus, setShouldFocus] = useState(false);
 
   const saveNote = useMemo(
     () =>
@@ -50,6 +53,7 @@ export function useNoteEditor(routineId: string): NoteEditorState {
         position,
       );
       setOpenedNote(note);
+      setShouldFocus(true);
     },
     [createId, routineId, saveNote, store],
   );
@@ -59,6 +63,7 @@ export function useNoteEditor(routineId: string): NoteEditorState {
       saveNote.flush();
       const {countNotes} = store.getState().routines[routineId];
       setOpenedNote(countNotes.find(note => note.id === noteId) ?? null);
+      setShouldFocus(false);
     },
     [routineId, saveNote, store],
   );
@@ -68,5 +73,12 @@ export function useNoteEditor(routineId: string): NoteEditorState {
     setOpenedNote(null);
   }, [saveNote]);
 
-  return {openedNote, openPosition, openNote, closeEditor, saveNote};
+  return {
+    openedNote,
+    shouldFocus,
+    openPosition,
+    openNote,
+    closeEditor,
+    saveNote,
+  };
 }

@@ -79,7 +79,12 @@ const styles = StyleSheet.create({
   },
   smallStage: {width: '30%', minHeight: 88},
   // The controls wrap under the status where one line cannot hold both.
-  panel: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
   status: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
   controls: {flexGrow: 1, flexDirection: 'row', justifyContent: 'space-evenly'},
 });
