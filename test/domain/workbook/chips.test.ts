@@ -70,3 +70,16 @@ test('the outline has a heading for each counted section, as text', () => {
     'To clean',
   ]);
 });
+
+test('the outline lists a move that starts in the opening rest', () => {
+  const sections = [
+    createSection({kind: 'rest'}),
+    createSection({startMs: 9000}),
+  ];
+  const html = createOutline({
+    ...context,
+    routine: {...routine, sections, clips: [routine.clips[1]]},
+    getCountNoteId: String,
+  });
+  expect(html).toContain('>Jack<');
+});

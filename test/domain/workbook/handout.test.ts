@@ -6,8 +6,9 @@ import {
 import {createHandout} from '../../../src/domain/workbook/handout/createHandout';
 import {flattenNotes} from '../../../src/domain/workbook/handout/flattenNotes';
 import {HANDOUT_PARTS} from '../../../src/domain/workbook/handout/types';
+import {formatChipHtml} from '../../../src/domain/workbook/notes/markup';
 import {i18n} from '../../../src/utils/i18n';
-import {buildCountNote} from '../../support/classRoutine';
+import {buildClassRoutine, buildCountNote} from '../../support/classRoutine';
 import {buildMove, buildRoutine} from '../../support/records';
 
 function renderHandout(content, options = {}) {
@@ -86,6 +87,39 @@ test("prints a chip's current label", () => {
     workbookHtml: `<p><span data-type="count" data-id="${note.id}">Eight 9 · 1</span></p>`,
   });
   expect(body).toContain('Eight 2 · 3&amp;');
+});
+
+test('separates adjacent chips', () => {
+  const workbookHtml = ['Jack', 'Shuffle']
+    .map(label => formatChipHtml({type: 'move', id: label, label}))
+    .join(' ');
+  expect(renderBody({workbookHtml})).toContain('<b>Jack</b>, <b>Shuffle</b>');
+});
+
+test('omits an empty bullet', () => {
+  const workbookHtml = '<h2>Verse</h2><ul><li><p></p></li></ul><h2>Drop</h2>';
+  expect(renderBody({workbookHtml})).not.toContain('•');
+});
+
+test('keeps a hyphenated note in its cell', () => {
+  const countNotes = [buildCountNote(0, 'kick-ball-change')];
+  expect(renderBody({routine: buildRoutine({countNotes})})).not.toContain(
+    'see below',
+  );
+});
+
+test('a blank sheet has every eight and no writing', () => {
+  const move = buildMove();
+  const body = renderBody(
+    {
+      routine: buildClassRoutine(46, move.id),
+      moves: {[move.id]: move},
+      workbookHtml: '<p>Private remark</p>',
+    },
+    {isBlank: true},
+  );
+  expect(body).toContain('<b>46</b>2:42');
+  expect(body).not.toMatch(/start\d|Shuffle|Private remark/);
 });
 
 test('prints only the chosen parts that have content', () => {

@@ -73,6 +73,17 @@ function isEmpty({picture, runs}: NoteParagraph): boolean {
   return !picture && runs.every(run => run.text.trim() === '');
 }
 
+/** A bullet or check box that was never filled in, as the outline leaves them. */
+function isUnusedItem(paragraph: NoteParagraph): boolean {
+  const kind = paragraph.marker?.kind;
+  return isEmpty(paragraph) && (kind === 'bullet' || kind === 'task');
+}
+
+/** Chips print as bold text, so neighbours would read as one name. */
+function separateAdjacentChips(html: string): string {
+  return html.replace(/<\/span>\s*<span/g, '</span>, <span');
+}
+
 export function createNotesBlocks(
   {routine, moves, workbookHtml, pictureUris}: HandoutContent,
   t: TFunction,
@@ -80,7 +91,9 @@ export function createNotesBlocks(
   const html = refreshChipLabels(workbookHtml, chip =>
     getChipLabel(chip, {routine, moves, t}),
   );
-  const paragraphs = flattenNotes(inlinePictures(html, pictureUris));
+  const paragraphs = flattenNotes(
+    inlinePictures(separateAdjacentChips(html), pictureUris),
+  ).filter(paragraph => !isUnusedItem(paragraph));
   let keepWithNext = false;
   return dropRightWhile(dropWhile(paragraphs, isEmpty), isEmpty).map(
     paragraph => {

@@ -42,7 +42,7 @@ export interface RowLayout {
   overflowEntries: RowEntry[];
 }
 
-/** Whether `texts` fit in `lineCount` lines without breaking a word. */
+/** Whether `texts` fit in `lineCount` lines, breaking only at spaces and hyphens. */
 function canFitTexts(
   texts: readonly string[],
   widthPx: number,
@@ -53,7 +53,7 @@ function canFitTexts(
   );
   return (
     texts.every(text =>
-      text.split(/\s/).every(word => word.length <= lineLength),
+      text.split(/[\s-]/).every(word => word.length <= lineLength),
     ) && sumBy(texts, text => Math.ceil(text.length / lineLength)) <= lineCount
   );
 }

@@ -20,8 +20,11 @@ function formatSection(
   {sectionIndex, startMs}: SheetRow,
   {routine, moves, t, getCountNoteId}: OutlineSource,
 ): string {
+  // By its midpoint, because a clip may start in the rest or pickup before its section.
   const clips = routine.clips.filter(
-    clip => findSectionIndex(routine.sections, clip.startMs) === sectionIndex,
+    clip =>
+      findSectionIndex(routine.sections, (clip.startMs + clip.endMs) / 2) ===
+      sectionIndex,
   );
   const moveChips = uniq(sortBy(clips, 'startMs').map(clip => clip.moveId)).map(
     id => formatChipHtml({type: 'move', id, label: moves[id].name}),
