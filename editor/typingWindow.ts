@@ -9,9 +9,9 @@ const MIN_DOCUMENT_SIZE = 30_000;
 interface TypingWindow {
   hiddenCountBefore: number;
   hiddenCountAfter: number;
-  /** The heights of the hidden blocks. */
-  paddingTop: number;
-  paddingBottom: number;
+  /** The distances from the rendered blocks to the root's edges. */
+  marginTop: number;
+  marginBottom: number;
 }
 
 /** The blocks within one screen of the viewport. */
@@ -29,21 +29,23 @@ function measureWindow(root: HTMLElement): TypingWindow {
   return {
     hiddenCountBefore,
     hiddenCountAfter,
-    paddingTop: rects[hiddenCountBefore].top - rootRect.top,
-    paddingBottom:
+    marginTop: rects[hiddenCountBefore].top - rootRect.top,
+    marginBottom:
       rootRect.bottom - rects[rects.length - hiddenCountAfter - 1].bottom,
   };
 }
 
+/** Margins absorb those of a block's children, to which padding would add. */
 function formatWindowCss({
   hiddenCountBefore,
   hiddenCountAfter,
-  paddingTop,
-  paddingBottom,
+  marginTop,
+  marginBottom,
 }: TypingWindow): string {
   return `
-    .tiptap {padding-top: ${paddingTop}px; padding-bottom: ${paddingBottom}px}
-    .tiptap > :nth-child(${hiddenCountBefore + 1}) {margin-top: 0}
+    .tiptap {display: flow-root; padding-block: 0}
+    .tiptap > :nth-child(${hiddenCountBefore + 1}) {margin-top: ${marginTop}px}
+    .tiptap > :nth-last-child(${hiddenCountAfter + 1}) {margin-bottom: ${marginBottom}px}
     .tiptap > :nth-child(-n + ${hiddenCountBefore}),
     .tiptap > :nth-last-child(-n + ${hiddenCountAfter}) {display: none}`;
 }
@@ -52,12 +54,12 @@ function coversViewport(
   typingWindow: TypingWindow,
   root: HTMLElement,
 ): boolean {
-  const {hiddenCountBefore, hiddenCountAfter, paddingTop, paddingBottom} =
+  const {hiddenCountBefore, hiddenCountAfter, marginTop, marginBottom} =
     typingWindow;
   const {top, bottom} = root.getBoundingClientRect();
   return (
-    (hiddenCountBefore === 0 || top + paddingTop < 0) &&
-    (hiddenCountAfter === 0 || bottom - paddingBottom > window.innerHeight)
+    (hiddenCountBefore === 0 || top + marginTop < 0) &&
+    (hiddenCountAfter === 0 || bottom - marginBottom > window.innerHeight)
   );
 }
 
@@ -88,7 +90,7 @@ function containsEdit(
 /**
  * For each key, a browser walks all the rendered text of an editable element.
  * During uninterrupted typing in long notes, this replaces the distant blocks
- * with padding. It changes only a style sheet, never the document.
+ * with margins. It changes only a style sheet, never the document.
  */
 export function hideDistantBlocksWhileTyping(editor: Editor): void {
   const root = editor.view.dom;
@@ -119,7 +121,12 @@ export function hideDistantBlocksWhileTyping(editor: Editor): void {
     }
   }
 
-  root.addEventListener('input', hideDistantBlocks);
+  root.addEventListener('input', event => {
+    // An input method addresses its composition by offsets in the rendered text.
+    if (!(event as InputEvent).isComposing) {
+      hideDistantBlocks();
+    }
+  });
   root.parentElement?.addEventListener('scroll', ensureViewportIsCovered);
   editor.on('update', ensureViewportIsCovered);
   editor.on('beforeTransaction', ({nextState}) => {
