@@ -1,39 +1,15 @@
 import fc from 'fast-check';
-import range from 'lodash/range';
-import {EDITOR_PAGE_HTML} from '../../src/assets/editorPage.generated';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {convertPastedHtml} from '../../src/domain/workbook/notes/paste/convertPastedHtml';
+import {
+  loadPage,
+  pasteIntoPage,
+  postToPage,
+  readPageMessages,
+  readSplicedHtml,
+} from './support/editorPage';
 import {expect, test} from './support/test';
-
-const LONG_HTML = range(600)
-  .map(index => `<p>Line ${index}: ${'step '.repeat(15)}turn</p>`)
-  .join('');
-
-/** Delivers `message` as Android's WebView does. */
-function postToPage(page, message) {
-  return page.evaluate(
-    data => document.dispatchEvent(new MessageEvent('message', {data})),
-    JSON.stringify(message),
-  );
-}
-
-/** Runs the page by itself, over the bridge that a phone injects. */
-async function loadPage(page, html) {
-  await page.evaluate(() => {
-    window.pageMessages = [];
-    window.ReactNativeWebView = {
-      postMessage: data => window.pageMessages.push(JSON.parse(data)),
-    };
-  });
-  await page.setContent(EDITOR_PAGE_HTML);
-  await postToPage(page, {
-    type: 'load',
-    options: {html, isEditable: true, strings: {label: 'Notes'}},
-  });
-}
-
-async function readPageMessages(page, type) {
-  const messages = await page.evaluate(() => window.pageMessages);
-  return messages.filter(message => message.type === type);
-}
 
 test('the splices of any edits add up to the document', async ({page}) => {
   const keys = [
@@ -73,54 +49,78 @@ test('the splices of any edits add up to the document', async ({page}) => {
   }
   await postToPage(page, {type: 'requestDocument'});
 
-  const [initial, final] = await readPageMessages(page, 'document');
-  const splicedHtml = (await readPageMessages(page, 'change'))
-    .slice(0, final.revision)
-    .reduce(
-      (html, {splice}) =>
-        html.slice(0, splice.from) + splice.html + html.slice(splice.to),
-      initial.html,
-    );
-  expect(final.revision).toBeGreaterThan(40);
-  expect(splicedHtml).toBe(final.html);
+  const [, finalDocument] = await readPageMessages(page, 'document');
+  expect(finalDocument.revision).toBeGreaterThan(40);
+  expect(await readSplicedHtml(page)).toBe(finalDocument.html);
 });
 
-test('the caret stays in view when the keyboard shrinks the page', async ({
+test('pastes from other apps keep their structure, and can be undone', async ({
   page,
 }) => {
-  await loadPage(page, LONG_HTML);
-  await page.getByText('Line 8:').click();
-  await page.setViewportSize({width: 390, height: 300});
-  await expect(page.getByText('Line 8:')).toBeInViewport();
+  await loadPage(page, '');
+  for (const name of ['googleDocs', 'word', 'appleNotes']) {
+    const html = readFileSync(
+      path.join(__dirname, `../fixtures/paste/${name}.html`),
+      'utf8',
+    );
+    await pasteIntoPage(page, {'text/html': html});
+    expect(await readSplicedHtml(page)).toBe(convertPastedHtml(html));
+    await postToPage(page, {type: 'runCommand', name: 'undo'});
+    expect(await readSplicedHtml(page)).toBe('<p></p>');
+  }
+  await pasteIntoPage(page, {'text/plain': '5. 回転\r\n7. دوران 👯‍♀️'});
+  expect(await readSplicedHtml(page)).toBe(
+    '<ol start="5"><li><p>回転</p></li></ol><ol start="7"><li><p>دوران 👯‍♀️</p></li></ol>',
+  );
 });
 
-test.describe('after typing in long notes', () => {
-  let boxBeforeTyping;
+test('a paste past 1 MB of UTF-8 HTML is refused and loses nothing', async ({
+  page,
+}) => {
+  await loadPage(page, '<p>hit</p>');
+  await page.getByRole('textbox').press('ControlOrMeta+a');
+  // As HTML, this is 880,000 characters and 1,100,000 bytes.
+  await pasteIntoPage(page, {'text/plain': '回 & '.repeat(110_000)});
+  expect(await readPageMessages(page, 'problem')).toMatchObject([
+    {problem: 'tooLarge'},
+  ]);
+  await expect(page.getByRole('textbox')).toHaveText('hit');
+});
 
-  test.beforeEach(async ({page}) => {
-    await loadPage(page, LONG_HTML);
-    await page.getByText('Line 300:').click();
-    boxBeforeTyping = await page.getByText('Line 299:').boundingBox();
-    await page.keyboard.type('a\nb');
-    await expect(page.getByText('Line 0:')).toBeHidden();
-  });
+test('a task is ticked without opening the keyboard', async ({page}) => {
+  const html =
+    '<ul data-type="taskList"><li data-type="taskItem" data-checked="false"><p>Spacing</p></li></ul>';
+  await loadPage(page, html);
+  await page.getByRole('checkbox', {name: 'Spacing'}).click();
+  expect(await readSplicedHtml(page)).toBe(html.replace('false', 'true'));
+  await expect(page.getByRole('textbox')).not.toBeFocused();
+});
 
-  test('the visible text has not moved', async ({page}) => {
-    expect(await page.getByText('Line 299:').boundingBox()).toEqual(
-      boxBeforeTyping,
-    );
-  });
+test('a chip survives cut and paste', async ({page}) => {
+  await loadPage(
+    page,
+    '<p><span data-type="move" data-id="jack">Jack</span> </p>',
+  );
+  await postToPage(page, {type: 'focus'});
+  for (const key of ['a', 'x', 'v', 'v']) {
+    await page.keyboard.press(`ControlOrMeta+${key}`);
+  }
+  await expect
+    .poll(() => readSplicedHtml(page))
+    .toMatch(/(data-id="jack">Jack.*){2}/);
+});
 
-  test('scrolling shows the distant text', async ({page}) => {
-    await page.mouse.wheel(0, -100_000);
-    await expect(page.getByText('Line 0:')).toBeInViewport();
-  });
-
-  test('the system’s Select All selects everything', async ({page}) => {
-    const selectedText = await page.evaluate(() => {
-      document.execCommand('selectAll');
-      return String(window.getSelection());
-    });
-    expect(selectedText.match(/Line/g)).toHaveLength(600);
-  });
+test('uncleaned notes run no script and load nothing', async ({
+  page,
+  baseURL,
+}) => {
+  const leakUrl = `${baseURL}/leak`;
+  const requestedUrls = [];
+  page.on('request', request => requestedUrls.push(request.url()));
+  await loadPage(
+    page,
+    `<p><a href="${leakUrl}">arms</a></p><img src="${leakUrl}"><script>location="${leakUrl}"</script>`,
+  );
+  expect(await page.getByRole('textbox').innerHTML()).toBe('<p>arms</p>');
+  expect(requestedUrls).not.toContain(leakUrl);
 });

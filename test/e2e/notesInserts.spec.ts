@@ -56,24 +56,6 @@ test('a count picked from the player’s position plays that moment', async ({
   await expect(page.getByTestId('current-clip')).toBeVisible();
 });
 
-test('the outline links to the section’s moves', async ({page}) => {
-  await launchNotes(page, routine, '', seed);
-  await getButton(page, /^Start from an outline/).click();
-  await getEditor(page).getByRole('button', {name: 'Jack'}).click();
-  await expect(page.getByTestId('current-clip')).toBeVisible();
-});
-
-test('a chip survives cut and paste', async ({page}) => {
-  await launchNotes(page, routine, '', seed);
-  await getButton(page, 'Insert a move').click();
-  await getButtonByTitle(page, 'Jack').click();
-  await expect(getEditor(page)).toHaveText('Jack');
-  for (const key of ['a', 'x', 'v', 'v']) {
-    await page.keyboard.press(`ControlOrMeta+${key}`);
-  }
-  await expectStoredNotes(page, `(data-id="${move.id}">Jack.*){2}`);
-});
-
 test('typing continues after a photo and a move’s frame', async ({page}) => {
   await launchNotes(page, routine, '', seed);
   await getButton(page, 'Insert a picture').click();

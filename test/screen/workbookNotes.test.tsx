@@ -4,10 +4,16 @@ import {openLibrary} from '../../src/core/persistence/openLibrary';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {saveWorkbook} from '../../src/core/slices/workbooks.slice';
+import {pressButton} from '../support/interactions';
+import {openWorkbook} from '../support/openWorkbook';
 import {buildMove, buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {buildClip} from '../support/timelineRecords';
 
-const routine = buildRoutine();
+const placedMove = buildMove({name: 'Shuffle'});
+const routine = buildRoutine({
+  clips: [buildClip({moveId: placedMove.id, startMs: 32_000, endMs: 60_000})],
+});
 const move = buildMove({name: 'Jack', videoPath: 'media/jack.mp4'});
 const HTML = '<p>hit</p>';
 const CHANGE = {
@@ -28,24 +34,28 @@ function getLastHostMessage({htmlView}) {
   return JSON.parse(htmlView.postMessage.mock.lastCall[0]);
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+/** Sends the `onDismiss` event of iOS, which the mocked Modal never does. */
+function dismissSheet(title) {
+  fireEvent(
+    screen
+      .UNSAFE_getAllByType(Modal)
+      .findLast(modal => modal.props['aria-label'] === title),
+    'dismiss',
+  );
 }
 
-async function openNotes() {
+async function openNotes(html = HTML) {
   const services = await renderApp({
     actions: [
       saveMove(move),
+      saveMove(placedMove),
       saveRoutine(routine),
-      saveWorkbook({id: routine.id, html: HTML, updatedAt: routine.updatedAt}),
+      saveWorkbook({id: routine.id, html, updatedAt: routine.updatedAt}),
     ],
   });
-  fireEvent.press(screen.getByRole('tab', {name: 'Routines'}));
-  await pressButton(new RegExp(`^${routine.name}`));
-  await pressButton('Workbook');
-  await screen.findByRole('tab', {name: 'Notes'});
+  await openWorkbook(routine.name);
   postFromPage({type: 'ready'});
-  postFromPage({type: 'document', html: HTML, revision: 0});
+  postFromPage({type: 'document', html, revision: 0});
   postFromPage({
     type: 'status',
     status: {activeCommands: ['bold'], disabledCommands: [], isEmpty: false},
@@ -53,11 +63,34 @@ async function openNotes() {
   return services;
 }
 
+test('stored notes are cleaned before they reach the page', async () => {
+  const {htmlView} = await openNotes(
+    '<p><a href="/leak">arms</a></p><script>go()</script>',
+  );
+  expect(htmlView.postMessage).toHaveBeenCalledWith(
+    expect.stringContaining('"html":"<p>arms</p>"'),
+  );
+});
+
 test('a restarted page receives the edits that are not saved yet', async () => {
   const services = await openNotes();
   postFromPage(CHANGE);
   postFromPage({type: 'ready'});
   expect(getLastHostMessage(services).options.html).toBe('<p>turn</p>');
+});
+
+test('the edits of a restarted page are saved', async () => {
+  const services = await openNotes();
+  postFromPage(CHANGE);
+  postFromPage({type: 'ready'});
+  postFromPage({type: 'document', html: '<p>turn</p>', revision: 0});
+  postFromPage({...CHANGE, splice: {from: 7, to: 7, html: '!'}});
+  await pressButton('Back');
+
+  await waitFor(async () => {
+    const {store} = await openLibrary(services);
+    expect(store.getState().workbooks[routine.id].html).toBe('<p>turn!</p>');
+  });
 });
 
 test('an edit that arrives in the background is saved without a timer', async () => {
@@ -95,12 +128,7 @@ test('a picked count reaches the page as a chip', async () => {
   await pressButton('Insert a count');
   fireEvent.press(await screen.findByRole('radio', {name: '3&'}));
   await pressButton('Insert Eight 1 · 3&');
-  fireEvent(
-    screen
-      .UNSAFE_getAllByType(Modal)
-      .find(modal => modal.props['aria-label'] === 'Insert a count'),
-    'dismiss',
-  );
+  dismissSheet('Insert a count');
   await waitFor(() =>
     expect(getLastHostMessage(services).chip).toMatchObject({
       type: 'count',
@@ -120,4 +148,41 @@ test('an earlier version names the text that it would bring back', async () => {
   postFromPage(CHANGE);
   await pressButton('Earlier versions');
   expect(await screen.findByText('Since deleted: “hit”')).toBeVisible();
+});
+
+test('a picked move reaches the page as a chip', async () => {
+  const services = await openNotes();
+  await pressButton('Insert a move');
+  await pressButton(/Jack/);
+  dismissSheet('Choose a move');
+  expect(getLastHostMessage(services).chip).toEqual({
+    type: 'move',
+    id: move.id,
+    label: 'Jack',
+  });
+});
+
+test('empty notes offer an outline with the moves of the timeline', async () => {
+  const services = await openNotes();
+  postFromPage({
+    type: 'status',
+    status: {activeCommands: [], disabledCommands: [], isEmpty: true},
+  });
+  await pressButton(/^Start from an outline/);
+  expect(getLastHostMessage(services)).toEqual({
+    type: 'replaceContent',
+    html: expect.stringContaining(`data-id="${placedMove.id}">Shuffle<`),
+  });
+});
+
+test('a move chip plays its clip', async () => {
+  await openNotes();
+  postFromPage({type: 'chipPress', chip: {type: 'move', id: placedMove.id}});
+  expect(await screen.findByTestId('current-clip')).toBeOnTheScreen();
+});
+
+test('a refused edit names the size limit', async () => {
+  await openNotes();
+  postFromPage({type: 'problem', problem: 'tooLarge'});
+  expect(await screen.findByText(/up to 1 MB/)).toBeOnTheScreen();
 });

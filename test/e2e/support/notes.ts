@@ -44,17 +44,3 @@ export async function readStoredNotes(
 ): Promise<string | undefined> {
   return (await readStoredState(page)).workbooks[routineId]?.html;
 }
-
-/** `dataByType` maps each MIME type to the clipboard's text in that type. */
-export function pasteIntoEditor(
-  page: Page,
-  dataByType: Record<string, string>,
-): Promise<void> {
-  return getEditor(page).evaluate((element, entries) => {
-    const clipboardData = new DataTransfer();
-    entries.forEach(([type, data]) => clipboardData.setData(type, data));
-    element.dispatchEvent(
-      new ClipboardEvent('paste', {clipboardData, cancelable: true}),
-    );
-  }, Object.entries(dataByType));
-}
