@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {File} from 'expo-file-system';
 import {getFreeDiskStorage} from 'react-native-device-info';
 import {phoneFiles} from '../../src/services/phone/files';
 
@@ -13,6 +14,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   readDir: jest.fn(),
   unlink: jest.fn(),
 }));
+jest.mock('expo-file-system', () => ({File: jest.fn()}));
 jest.mock('react-native-device-info', () => ({getFreeDiskStorage: jest.fn()}));
 
 beforeEach(() => jest.resetAllMocks());
@@ -89,3 +91,25 @@ test.each([0, -1])(
     expect(await phoneFiles.getFreeBytes()).toBe(300);
   },
 );
+
+test('writeFile hands text to native code unconverted', async () => {
+  const write = jest.fn();
+  File.mockImplementation(() => ({write}));
+
+  await phoneFiles.writeFile('staging/a', 'Plié', 'utf8');
+
+  expect(File).toHaveBeenCalledWith('file:///My%20App/Documents/staging/a');
+  expect(write).toHaveBeenCalledWith('Plié', {encoding: 'utf8'});
+});
+
+test.each([
+  ['utf8', 'Plié'],
+  ['base64', 'UGxpw6k='],
+])('readFile reads %s', async (encoding, expected) => {
+  File.mockImplementation(() => ({
+    text: async () => 'Plié',
+    base64: async () => 'UGxpw6k=',
+  }));
+
+  expect(await phoneFiles.readFile('staging/a', encoding)).toBe(expected);
+});

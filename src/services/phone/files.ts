@@ -7,11 +7,10 @@ import {
   mkdir,
   moveFile,
   readDir,
-  readFile,
   stat,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {File} from 'expo-file-system';
 import {getFreeDiskStorage} from 'react-native-device-info';
 import type {FileService} from '../files';
 
@@ -88,12 +87,16 @@ export const phoneFiles: FileService = {
       .map(item => ({path: `${directory}/${item.name}`, sizeBytes: item.size}));
   },
 
+  // react-native-fs converts text to and from base64 in JavaScript, which blocks
+  // Hermes for seconds on a large snapshot. expo-file-system converts natively.
   async readFile(path, encoding) {
-    return readFile(getAbsolutePath(path), encoding);
+    const file = new File(phoneFiles.getUri(path));
+    return encoding === 'base64' ? file.base64() : file.text();
   },
 
   async writeFile(path, content, encoding) {
-    await writeFile(await prepareTargetPath(path), content, encoding);
+    await prepareTargetPath(path);
+    new File(phoneFiles.getUri(path)).write(content, {encoding});
   },
 
   async getFreeBytes() {
