@@ -124,6 +124,16 @@ test('a damaged library without a snapshot keeps its readable records', async ()
   expect(screen.getByText('Moves: 1')).toBeOnTheScreen();
 });
 
+test('an unreadable library without a snapshot can start empty', async () => {
+  device.keyValueStore.reads.fail();
+  await device.files.deletePath('snapshots');
+  await renderGate();
+  await pressText('Start a new library');
+  await pressText('Start again');
+
+  expect(screen.getByText('Moves: 0')).toBeOnTheScreen();
+});
+
 test('a failed recovery is shown', async () => {
   damageMove();
   device.files.setFreeBytes(0);

@@ -29,8 +29,12 @@ export const recovery = {
     },
   },
   snapshotDate: 'Latest snapshot: {{date}}',
-  restoreSnapshot: 'Restore a snapshot',
-  keepReadable: 'Keep what can be read',
+  actions: {
+    merge: 'Restore a snapshot',
+    replace: 'Restore a snapshot',
+    keepReadable: 'Keep what can be read',
+    startEmpty: 'Start a new library',
+  },
   confirmations: {
     merge: {
       title: 'Restore the damaged items?',
@@ -49,6 +53,12 @@ export const recovery = {
       message:
         "There's no snapshot to restore them from. Their videos are offered back, and the damaged data is kept aside on this phone.",
       action: 'Continue',
+    },
+    startEmpty: {
+      title: 'Start a new library?',
+      message:
+        "Try restarting your phone first. There's no snapshot, so your notes, sets, routines and progress won't be in the new library. Your videos are offered back, and the old data is kept aside on this phone.",
+      action: 'Start again',
     },
   },
   recoveryFailed:

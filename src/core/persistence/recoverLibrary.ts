@@ -2,6 +2,7 @@ import type {Services} from '../../services';
 import type {KeyValueStore} from '../../services/keyValueStore';
 import {writeFileAtomically} from '../media/staging';
 import type {RootState} from '../rootReducer';
+import {INITIAL_STATE} from './format';
 import {readLibrary, type ReadResult} from './readLibrary';
 import {mergeSnapshot, repairReferences} from './repairState';
 import {
@@ -13,6 +14,11 @@ import {writeLibrary} from './writeLibrary';
 
 export const DAMAGED_DIRECTORY = 'damaged';
 export const RECOVERY_READ_TIMEOUT_MS = 15_000;
+
+export interface RecoveryOptions {
+  /** Without this consent, recovery rejects unless a snapshot can be read. */
+  isSnapshotOptional?: boolean;
+}
 
 /** Resolves to null when the read fails or times out. */
 function readWithTimeout(
@@ -33,10 +39,7 @@ function getRecoveredState(
   if (stored && stored.status !== 'newerVersion') {
     return snapshot ? mergeSnapshot(stored, snapshot.state) : stored.state;
   }
-  if (!snapshot) {
-    throw new Error('Recovery requires readable records or a valid snapshot');
-  }
-  return snapshot.state;
+  return snapshot?.state ?? INITIAL_STATE;
 }
 
 async function archiveStoredData(
@@ -69,13 +72,19 @@ async function archiveSnapshotsAfter(
  * Rebuilds a library that failed to open from its readable records and the
  * newest valid snapshot, after archiving the original. Call `openLibrary` next.
  */
-export async function recoverLibrary(services: Services): Promise<void> {
+export async function recoverLibrary(
+  services: Services,
+  {isSnapshotOptional = false}: RecoveryOptions = {},
+): Promise<void> {
   const {files, keyValueStore} = services;
   const stored = await readWithTimeout(keyValueStore);
   if (stored?.status === 'valid') {
     return;
   }
   const snapshot = await findRestorableSnapshot(files);
+  if (!snapshot && (!isSnapshotOptional || stored?.status === 'newerVersion')) {
+    throw new Error('Recovery requires a valid snapshot');
+  }
   const state = await repairReferences(
     files,
     getRecoveredState(stored, snapshot),

@@ -9,12 +9,13 @@ import {
   ScreenFrame,
   type IconName,
 } from '../../components';
+import type {RecoveryOptions} from '../../core/persistence/recoverLibrary';
 import {findRestorableSnapshot} from '../../core/persistence/snapshots';
 import {useConfirm} from '../../hooks/useConfirm';
 import {useServices} from '../../services/ServicesContext';
 import type {LibraryProblem} from './useLibrary';
 
-type RecoveryMode = 'merge' | 'replace' | 'keepReadable';
+type RecoveryMode = 'merge' | 'replace' | 'keepReadable' | 'startEmpty';
 
 const PROBLEM_ICONS: Record<LibraryProblem, IconName> = {
   slow: 'timer-sand',
@@ -27,7 +28,7 @@ const PROBLEM_ICONS: Record<LibraryProblem, IconName> = {
 interface RecoveryScreenProps {
   problem: LibraryProblem;
   onRetry(): void;
-  onRecover(): Promise<void>;
+  onRecover(options: RecoveryOptions): Promise<void>;
 }
 
 /** Undefined until it is known, and null when there is no valid snapshot. */
@@ -49,6 +50,9 @@ function getRecoveryMode(
 ): RecoveryMode | null {
   if (problem === 'damaged') {
     return hasSnapshot ? 'merge' : 'keepReadable';
+  }
+  if (problem === 'unreadable' && !hasSnapshot) {
+    return 'startEmpty';
   }
   return hasSnapshot && problem !== 'unwritable' ? 'replace' : null;
 }
@@ -76,7 +80,7 @@ export function RecoveryScreen({
     });
     if (isConfirmed) {
       setStatus('recovering');
-      await onRecover().then(
+      await onRecover({isSnapshotOptional: date === null}).then(
         () => setStatus('idle'),
         () => setStatus('failed'),
       );
@@ -100,9 +104,7 @@ export function RecoveryScreen({
         {recoveryMode !== null && (
           <Button
             variant="secondary"
-            label={t(
-              date ? 'recovery.restoreSnapshot' : 'recovery.keepReadable',
-            )}
+            label={t(`recovery.actions.${recoveryMode}`)}
             isBusy={status === 'recovering'}
             onPress={() => confirmRecovery(recoveryMode)}
           />

@@ -1,7 +1,10 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {PersistedStore} from '../../core/persistence/createPersistedStore';
 import {openLibrary} from '../../core/persistence/openLibrary';
-import {recoverLibrary} from '../../core/persistence/recoverLibrary';
+import {
+  recoverLibrary,
+  type RecoveryOptions,
+} from '../../core/persistence/recoverLibrary';
 import type {FailureReason} from '../../core/persistence/types';
 import {useServices} from '../../services/ServicesContext';
 
@@ -16,7 +19,7 @@ interface LibraryControls {
   library: LibraryState;
   retryLoad(): Promise<void>;
   /** Rejects when the recovery fails. */
-  recoverAndLoad(): Promise<void>;
+  recoverAndLoad(options: RecoveryOptions): Promise<void>;
 }
 
 const LOADING: LibraryState = {status: 'loading'};
@@ -54,9 +57,9 @@ export function useLibrary(): LibraryControls {
     return () => loadController.current?.abort();
   }, [loadLibrary]);
 
-  async function recoverAndLoad(): Promise<void> {
+  async function recoverAndLoad(options: RecoveryOptions): Promise<void> {
     loadController.current?.abort();
-    await recoverLibrary(services);
+    await recoverLibrary(services, options);
     await loadLibrary();
   }
 

@@ -1,4 +1,5 @@
 import {deleteMove} from '../../../src/core/actions';
+import {findOrphanedVideos} from '../../../src/core/media';
 import {
   recoverLibrary,
   RECOVERY_READ_TIMEOUT_MS,
@@ -22,8 +23,8 @@ function damageFirstMove() {
   device.keyValueStore.entries.set(`moves/${firstMove.id}`, '{"id":');
 }
 
-async function recoverState() {
-  await recoverLibrary(device.services);
+async function recoverState(options) {
+  await recoverLibrary(device.services, options);
   return device.loadState();
 }
 
@@ -90,11 +91,19 @@ describe('a damaged library without a snapshot', () => {
   });
 
   test('keeps every readable record', async () => {
-    expect((await recoverState()).moves).toEqual({[secondMove.id]: secondMove});
+    const {moves} = await recoverState({isSnapshotOptional: true});
+
+    expect(moves).toEqual({[secondMove.id]: secondMove});
   });
 
   test('drops references to the lost record', async () => {
-    expect((await recoverState()).sets[set.id].items).toEqual([]);
+    const {sets} = await recoverState({isSnapshotOptional: true});
+
+    expect(sets[set.id].items).toEqual([]);
+  });
+
+  test('is not recovered when a snapshot was expected', async () => {
+    await expect(recoverLibrary(device.services)).rejects.toThrow('snapshot');
   });
 });
 
@@ -132,7 +141,20 @@ describe('an unreadable database', () => {
     expect(device.keyValueStore.replacedDatabases).toEqual([entries]);
   });
 
-  test('is not replaced without a snapshot', async () => {
+  test('offers its videos back after starting empty', async () => {
+    await device.files.deletePath('snapshots');
+    device.files.writeBytes('media/clip.mp4', 'bytes');
+    device.keyValueStore.reads.fail();
+
+    await recoverLibrary(device.services, {isSnapshotOptional: true});
+
+    const {store} = await device.launchApp();
+    expect(await store.dispatch(findOrphanedVideos())).toMatchObject([
+      {path: 'media/clip.mp4'},
+    ]);
+  });
+
+  test('is not replaced when an expected snapshot is missing', async () => {
     await device.files.deletePath('snapshots');
     device.keyValueStore.reads.fail();
 
