@@ -18,12 +18,6 @@ export interface MoveFilter {
 
 export const EMPTY_MOVE_FILTER: MoveFilter = {query: '', tags: []};
 
-interface SearchEntry {
-  text: string;
-  tagKeys: string[];
-  bpm?: number;
-}
-
 // Hermes builds a new collator on each `localeCompare` call.
 const nameCollator = new Intl.Collator(undefined, {
   sensitivity: 'base',
@@ -31,19 +25,18 @@ const nameCollator = new Intl.Collator(undefined, {
 });
 
 // Records are immutable, so an edit invalidates only the entry of that move.
-const searchEntryCache = new WeakMap<Move, SearchEntry>();
+const searchTextCache = new WeakMap<Move, string>();
 
-function getSearchEntry(move: Move): SearchEntry {
-  let entry = searchEntryCache.get(move);
-  if (!entry) {
-    entry = {
-      text: [move.name, ...move.tags, move.notes].map(toSearchText).join('\n'),
-      tagKeys: move.tags.map(getTagKey),
-      bpm: getMoveBpm(move),
-    };
-    searchEntryCache.set(move, entry);
+/** Has no hyphens, so that "warmup" finds "warm-up". */
+function getSearchText(move: Move): string {
+  let text = searchTextCache.get(move);
+  if (text === undefined) {
+    text = toSearchText(
+      `${move.name}\n${move.tags.join('\n')}\n${move.notes}`,
+    ).replaceAll('-', '');
+    searchTextCache.set(move, text);
   }
-  return entry;
+  return text;
 }
 
 export function isFilterActive({query, tags, bpmRange}: MoveFilter): boolean {
@@ -79,15 +72,13 @@ export function filterMoves(
   const {bpmRange} = filter;
   const tagKeys = filter.tags.map(getTagKey);
   const words = toSearchText(filter.query)
-    .trim()
-    .split(/\s+/)
-    .map(word => word.replace(/^#/, ''));
-  return moves.filter(move => {
-    const entry = getSearchEntry(move);
-    return (
-      words.every(word => entry.text.includes(word)) &&
-      tagKeys.every(key => entry.tagKeys.includes(key)) &&
-      (!bpmRange || isBpmInRange(entry.bpm, bpmRange))
-    );
-  });
+    .split(/[\s-]+/)
+    .map(word => word.replace(/^#/, ''))
+    .filter(word => word !== '');
+  return moves.filter(
+    move =>
+      words.every(word => getSearchText(move).includes(word)) &&
+      tagKeys.every(key => move.tags.some(tag => getTagKey(tag) === key)) &&
+      (!bpmRange || isBpmInRange(getMoveBpm(move), bpmRange)),
+  );
 }

@@ -1,14 +1,17 @@
 import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+
+// Normalizing is slow on Hermes, and a library repeats the same few characters.
+const foldNonAscii = memoize((characters: string): string =>
+  deburr(characters.normalize('NFKD'))
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/ς/g, 'σ'),
+);
 
 /** Folds case, accents, character width and typographic apostrophes. */
 export function toSearchText(text: string): string {
-  if (!NON_ASCII_PATTERN.test(text)) {
-    return text.toLowerCase();
-  }
-  return deburr(text.normalize('NFKD'))
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/ς/g, 'σ');
+  return text.replace(NON_ASCII_RUN, foldNonAscii).toLowerCase();
 }

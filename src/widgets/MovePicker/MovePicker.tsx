@@ -1,5 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, ListRow, SearchField, Sheet} from '../../components';
@@ -23,10 +29,16 @@ function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
   const {t} = useTranslation();
   const movesById = useAppSelector(state => state.moves);
   const [query, setQuery] = useState('');
+  const listRef = useRef<FlashListRef<Move>>(null);
   const moves = useMemo(
     () => sortMoves(Object.values(movesById), 'name'),
     [movesById],
   );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
 
   if (moves.length === 0) {
     return (
@@ -42,9 +54,10 @@ function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
       <SearchField
         label={t('library.search')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
       />
       <FlashList
+        ref={listRef}
         data={filterMoves(moves, {query, tags: []})}
         keyExtractor={move => move.id}
         keyboardShouldPersistTaps="handled"

@@ -47,6 +47,16 @@ test.each([
   expect(findNames({query})).toEqual(['Échappé']);
 });
 
+test.each([
+  ['crossbody', 'Cross-body lead'],
+  ['cross body', 'Cross-body lead'],
+  ['cross-body', 'Cross-body lead'],
+  ['cross-body', 'Cross body lead'],
+  ['cross-body', 'Crossbody lead'],
+])('the query %j finds %j', (query, name) => {
+  expect(filterMoves([buildMove({name})], {query, tags: []})).toHaveLength(1);
+});
+
 test('a query is text and not a pattern', () => {
   expect(findNames({query: '.*'})).toEqual([]);
 });
