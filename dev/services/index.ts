@@ -18,7 +18,7 @@ import {createBrowserHealth} from './health';
 import {createBrowserHtmlView} from './htmlView';
 import {createBrowserIncomingFiles} from './incomingFiles';
 import {createBrowserKeyValueStore} from './keyValueStore';
-import {createBrowserMediaPicker} from './mediaPicker';
+import {browserMediaPicker} from './mediaPicker';
 import {browserNetwork} from './network';
 import {createBrowserPdf} from './pdf';
 import {browserPermissions} from './permissions';
@@ -56,7 +56,7 @@ export async function createBrowserServices(): Promise<Services> {
     htmlView: createBrowserHtmlView(),
     incomingFiles: createBrowserIncomingFiles(),
     keyValueStore: createBrowserKeyValueStore(STORAGE_OPTIONS),
-    mediaPicker: createBrowserMediaPicker(files),
+    mediaPicker: browserMediaPicker,
     network: browserNetwork,
     pdf: createBrowserPdf(files),
     permissions: browserPermissions,

@@ -3,7 +3,6 @@ import type {
   PickedFile,
 } from '../../src/services/mediaPicker';
 import {encodeJpeg} from './encodeJpeg';
-import type {BrowserFiles} from './files';
 
 function chooseFiles(accept: string, multiple = false): Promise<File[]> {
   const input = document.createElement('input');
@@ -20,25 +19,21 @@ function createPickedFile(name: string, blob: Blob): PickedFile {
   return {uri: URL.createObjectURL(blob), name, sizeBytes: blob.size};
 }
 
-export function createBrowserMediaPicker(
-  _files: BrowserFiles,
-): MediaPickerService {
-  return {
-    async pickVideos(location, maxCount) {
-      const accept = location === 'photos' ? 'video/*' : '';
-      const videos = await chooseFiles(accept, maxCount > 1);
-      return videos.map(video => createPickedFile(video.name, video));
-    },
-    async pickPhoto(maxEdgePx) {
-      const [photo] = await chooseFiles('image/*');
-      return photo
-        ? createPickedFile(photo.name, await encodeJpeg(photo, maxEdgePx))
-        : null;
-    },
-    async pickDocument(kind) {
-      const [file] = await chooseFiles(kind === 'audio' ? 'audio/*' : '');
-      return file ? createPickedFile(file.name, file) : null;
-    },
-    releaseFile: async uri => URL.revokeObjectURL(uri),
-  };
-}
+export const browserMediaPicker: MediaPickerService = {
+  async pickVideos(location, maxCount) {
+    const accept = location === 'photos' ? 'video/*' : '';
+    const videos = await chooseFiles(accept, maxCount > 1);
+    return videos.map(video => createPickedFile(video.name, video));
+  },
+  async pickPhoto(maxEdgePx) {
+    const [photo] = await chooseFiles('image/*');
+    return photo
+      ? createPickedFile(photo.name, await encodeJpeg(photo, maxEdgePx))
+      : null;
+  },
+  async pickDocument(kind) {
+    const [file] = await chooseFiles(kind === 'audio' ? 'audio/*' : '');
+    return file ? createPickedFile(file.name, file) : null;
+  },
+  releaseFile: async uri => URL.revokeObjectURL(uri),
+};

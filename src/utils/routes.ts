@@ -27,7 +27,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `draftId`, the new video replaces that draft's source. */
   Film: {draftId?: string} | undefined;
-  ImportClips: {draftId?: string} | undefined;
+  ImportClips: {draftId?: string; location?: 'photos' | 'files'} | undefined;
   PasteLink: {draftId?: string} | undefined;
   /** The id of a draft, or of a saved move to edit. */
   MoveEditor: {moveId: string};

@@ -19,9 +19,13 @@ export const library = {
   },
   add: {
     title: 'Add a move',
-    Film: {label: 'Film', description: 'Record it now, with sound'},
-    ImportClips: {label: 'Import clip', description: 'From Photos or Files'},
-    PasteLink: {
+    camera: {label: 'Film', description: 'Record it now, with sound'},
+    photos: {label: 'Import clip', description: 'From Photos'},
+    files: {
+      label: 'Import from Files',
+      description: 'A clip in Downloads or a cloud drive',
+    },
+    link: {
       label: 'Paste link',
       description: 'YouTube, TikTok, Instagram and more',
     },

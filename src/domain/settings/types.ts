@@ -8,6 +8,13 @@ export const THEME_IDS = [
 export type ThemeId = (typeof THEME_IDS)[number];
 export type HandsFreeMode = 'off' | 'voice' | 'gesture';
 
+/** A timer of 0 seconds is off. */
+export interface CameraOptions {
+  position: 'front' | 'back';
+  countdownSeconds: number;
+  autoStopSeconds: number;
+}
+
 export interface Settings {
   themeId: ThemeId;
   healthEnabled: boolean;
@@ -19,6 +26,7 @@ export interface Settings {
   studioCameraEnabled: boolean;
   maxHeartRate: number;
   dancerName: string;
+  cameraOptions: CameraOptions;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -31,4 +39,5 @@ export const DEFAULT_SETTINGS: Settings = {
   studioCameraEnabled: true,
   maxHeartRate: 190,
   dancerName: '',
+  cameraOptions: {position: 'back', countdownSeconds: 0, autoStopSeconds: 0},
 };

@@ -4,13 +4,13 @@ import {Button, EmptyState, ScreenFrame, Spinner} from '../../components';
 import {startBeatDetection} from '../../core/beat';
 import {discardMoveDraft} from '../../core/move';
 import {attachTake, isPrematureEnd, type Take} from '../../core/move/takes';
+import {updateSettings} from '../../core/slices/settings.slice';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useWakeLock} from '../../hooks/useWakeLock';
 import {useServices} from '../../services/ServicesContext';
 import type {ScreenProps} from '../../utils/routes';
-import {DEFAULT_CAMERA_OPTIONS} from './cameraOptions';
 import {TakeReview} from './TakeReview';
 import {Viewfinder} from './Viewfinder';
 
@@ -24,7 +24,7 @@ export function FilmScreen({route}: ScreenProps<'Film'>): ReactElement {
     'microphone',
     cameraStatus === 'granted',
   );
-  const [options, setOptions] = useState(DEFAULT_CAMERA_OPTIONS);
+  const options = useAppSelector(state => state.settings.cameraOptions);
   const [lastTake, setLastTake] = useState<Take>();
   const [isReviewing, setIsReviewing] = useState(false);
   const takeDraft = useAppSelector(
@@ -70,7 +70,9 @@ export function FilmScreen({route}: ScreenProps<'Film'>): ReactElement {
       <Viewfinder
         hasAudio={microphoneStatus === 'granted'}
         options={options}
-        onOptionsChange={setOptions}
+        onOptionsChange={cameraOptions =>
+          dispatch(updateSettings({cameraOptions}))
+        }
         onTake={reviewTake}
         onShowLastTake={takeDraft && (() => setIsReviewing(true))}
       />

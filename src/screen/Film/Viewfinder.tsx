@@ -5,22 +5,21 @@ import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 import {IconButton} from '../../components';
 import type {Take} from '../../core/move/takes';
+import type {CameraOptions} from '../../domain/settings/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {CameraCapabilities} from '../../services/camera';
 import {useServices} from '../../services/ServicesContext';
 import {FIXED_COLORS} from '../../utils/themes';
 import {CameraLayout, SIDE_BUTTON_SIZE} from './CameraLayout';
 import {CameraNotice} from './CameraNotice';
-import {
-  AUTO_STOP_SECONDS,
-  COUNTDOWN_SECONDS,
-  type CameraOptions,
-} from './cameraOptions';
 import {Countdown} from './Countdown';
 import {ElapsedTime} from './ElapsedTime';
 import {RecordButton} from './RecordButton';
 import {TimerOption} from './TimerOption';
 import {useTakeRecorder} from './useTakeRecorder';
+
+const COUNTDOWN_SECONDS = [0, 3, 10];
+const AUTO_STOP_SECONDS = [0, 10, 15, 30, 60];
 
 interface ViewfinderProps {
   hasAudio: boolean;

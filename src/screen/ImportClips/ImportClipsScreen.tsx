@@ -24,7 +24,7 @@ export function ImportClipsScreen({
 }: ScreenProps<'ImportClips'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const draftId = route.params?.draftId;
+  const {draftId, location = 'photos'} = route.params ?? {};
   const openEditor = (moveId: string): void =>
     navigation.popTo('MoveEditor', {moveId});
   const {phase, clips, pickClips, cancelImport} = useClipImport({
@@ -39,10 +39,9 @@ export function ImportClipsScreen({
   const isBatchReady = !isBusy && !draftId && importedIds.length > 0;
   useWakeLock();
 
-  // Most clips are in Photos, so that picker opens without another tap.
-  const pickFromPhotos = useEffectEvent(() => pickClips('photos'));
+  const openInitialPicker = useEffectEvent(() => pickClips(location));
   useEffect(() => {
-    pickFromPhotos();
+    openInitialPicker();
   }, []);
 
   function renderFooter(): ReactElement {

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, ListRow, ScreenFrame, StageTheme} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, ListRow, ScreenFrame} from '../../components';
 import {cutAnotherMove, openMoveDraft} from '../../core/move';
 import {refreshAutomaticCover} from '../../core/move/draftCover';
 import type {Move, MoveDraft} from '../../domain/move/types';
@@ -9,6 +10,7 @@ import {useCommitMoveDraft} from '../../hooks/useCommitMoveDraft';
 import {usePlan} from '../../hooks/usePlan';
 import {useReturnToLibrary} from '../../hooks/useReturnToLibrary';
 import {useAppDispatch} from '../../hooks/useStore';
+import {SPACING} from '../../utils/sizes';
 import {showToast} from '../../utils/toast';
 import {DraftSaveError} from '../../widgets/DraftSaveError';
 import {CoverRow} from './CoverRow';
@@ -39,6 +41,8 @@ export function DraftEditor({
   const [isSaving, setIsSaving] = useState(false);
   const [isCoverBusy, setIsCoverBusy] = useState(false);
   const isBusy = isSaving || isCoverBusy;
+  const hasVideoAfterTrim =
+    draft.videoPath !== undefined && draft.outMs !== undefined;
   const rowProps = {draft, openSheet, onSheetChange: setOpenSheet};
 
   async function saveDraft(onSaved: () => void): Promise<void> {
@@ -70,20 +74,29 @@ export function DraftEditor({
       footer={
         <>
           <DraftSaveError error={saveError} />
-          <Button
-            label={t('common.save')}
-            isBusy={isBusy}
-            onPress={() => saveDraft(returnToLibrary)}
-          />
+          <View style={styles.footer}>
+            {hasVideoAfterTrim && (
+              <Button
+                variant="secondary"
+                label={t('moveEditor.saveAndCut')}
+                disabled={isBusy}
+                onPress={() => saveDraft(openNextCut)}
+              />
+            )}
+            <Button
+              label={t('common.save')}
+              isBusy={isBusy}
+              onPress={() => saveDraft(returnToLibrary)}
+              style={styles.mainAction}
+            />
+          </View>
         </>
       }>
-      <StageTheme>
-        <VideoCard
-          key={draft.videoPath ?? draft.linkUrl}
-          draft={draft}
-          isCovered={openSheet !== null}
-        />
-      </StageTheme>
+      <VideoCard
+        key={draft.videoPath ?? draft.linkUrl}
+        draft={draft}
+        isCovered={openSheet !== null}
+      />
       <MoveFields draftId={draft.id} form={form} />
       <Card>
         <CoverRow
@@ -106,3 +119,8 @@ export function DraftEditor({
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  mainAction: {flexGrow: 1},
+});

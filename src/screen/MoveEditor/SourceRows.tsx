@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, ListRow, type SheetAction} from '../../components';
+import {ListRow} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
 import {getMoveLink} from '../../domain/link/moveLink';
 import type {MoveDraft} from '../../domain/move/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useConfirm} from '../../hooks/useConfirm';
+import {MoveSourceSheet} from '../../widgets/MoveSourceSheet';
 import type {EditorSheetProps} from './editorSheet';
 
 interface SourceRowsProps extends EditorSheetProps {
@@ -26,39 +27,14 @@ export function SourceRows({
     isLink ? 'moveEditor.source.attach' : 'moveEditor.source.replace',
   );
 
-  async function replaceSource(
-    routeName: 'Film' | 'ImportClips' | 'PasteLink',
-  ): Promise<void> {
-    const isConfirmed =
-      isLink ||
-      (await requestConfirmation({
-        title: t('moveEditor.source.replaceTitle'),
-        message: t('moveEditor.source.replaceMessage'),
-        confirmLabel: t('moveEditor.source.confirmReplace'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      navigation.navigate(routeName, {draftId: id});
-    }
+  function confirmReplacement(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('moveEditor.source.replaceTitle'),
+      message: t('moveEditor.source.replaceMessage'),
+      confirmLabel: t('moveEditor.source.confirmReplace'),
+      isDestructive: true,
+    });
   }
-
-  const clipActions: SheetAction[] = [
-    {
-      label: t('moveEditor.source.film'),
-      icon: 'video-outline',
-      onPress: () => replaceSource('Film'),
-    },
-    {
-      label: t('moveEditor.source.import'),
-      icon: 'tray-arrow-down',
-      onPress: () => replaceSource('ImportClips'),
-    },
-  ];
-  const linkAction: SheetAction = {
-    label: t('moveEditor.source.paste'),
-    icon: 'link-variant',
-    onPress: () => replaceSource('PasteLink'),
-  };
 
   return (
     <>
@@ -79,13 +55,15 @@ export function SourceRows({
           icon="link-variant"
           title={t('moveEditor.source.changeLink')}
           subtitle={getMoveLink(draft)?.siteName}
-          onPress={linkAction.onPress}
+          onPress={() => navigation.navigate('PasteLink', {draftId: id})}
         />
       )}
-      <ActionSheet
+      <MoveSourceSheet
         title={title}
         isOpen={openSheet === 'source'}
-        actions={isLink ? clipActions : [...clipActions, linkAction]}
+        draftId={id}
+        isLinkOffered={!isLink}
+        shouldOpenSource={() => isLink || confirmReplacement()}
         onClose={() => onSheetChange(null)}
       />
     </>

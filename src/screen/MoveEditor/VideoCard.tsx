@@ -1,8 +1,9 @@
 import {useEffect, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StageTheme} from '../../components';
 import type {MoveDraft} from '../../domain/move/types';
-import {createStylesHook} from '../../hooks/createStylesHook';
 import {RADIUS, SPACING} from '../../utils/sizes';
+import {FIXED_COLORS} from '../../utils/themes';
 import {MovePreview} from '../../widgets/MovePreview';
 import {
   getMoveSource,
@@ -22,7 +23,6 @@ interface VideoCardProps {
 }
 
 export function VideoCard({draft, isCovered}: VideoCardProps): ReactElement {
-  const styles = useStyles();
   const {height} = useWindowDimensions();
   const playback = usePlayback({
     source: getMoveSource(draft),
@@ -45,28 +45,30 @@ export function VideoCard({draft, isCovered}: VideoCardProps): ReactElement {
           height: Math.max(height * VIDEO_HEIGHT_FRACTION, MIN_VIDEO_HEIGHT),
         }}
       />
-      {source.kind === 'file' && !error && (
-        <VideoTrimmer
-          draft={draft}
-          videoPath={source.path}
-          playback={playback}
-        />
-      )}
-      {source.kind === 'url' && !error && (
-        <View style={styles.transport}>
-          <PlayButton playback={playback} />
-          <Scrubber playback={playback} style={styles.scrubber} />
-        </View>
-      )}
+      <StageTheme>
+        {source.kind === 'file' && !error && (
+          <VideoTrimmer
+            draft={draft}
+            videoPath={source.path}
+            playback={playback}
+          />
+        )}
+        {source.kind === 'url' && !error && (
+          <View style={styles.transport}>
+            <PlayButton playback={playback} />
+            <Scrubber playback={playback} style={styles.scrubber} />
+          </View>
+        )}
+      </StageTheme>
     </View>
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    backgroundColor: palette.surface,
+    backgroundColor: FIXED_COLORS.header,
   },
   transport: {
     flexDirection: 'row',
@@ -75,4 +77,4 @@ const useStyles = createStylesHook(palette => ({
     padding: SPACING.md,
   },
   scrubber: {flex: 1},
-}));
+});

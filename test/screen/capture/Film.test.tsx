@@ -110,3 +110,14 @@ test('closing the camera after "Retake" keeps the take as a draft', async () => 
 
   await expectStoredCount(services, 'moveDrafts', 1);
 });
+
+test('the camera choice is kept for the next visit', async () => {
+  const {camera} = await openFilm();
+  await pressLabel('Use front camera');
+  await pressLabel('Close');
+
+  await addMoveWith('Film');
+
+  await screen.findByLabelText('Start filming');
+  expect(camera.props.position).toBe('front');
+});

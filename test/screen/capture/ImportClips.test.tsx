@@ -63,3 +63,12 @@ test('a batch is held to the room that the free tier has left', async () => {
   expect(pickVideos).toHaveBeenCalledWith('photos', 1);
   await expectStoredCount(services, 'moves', 25);
 });
+
+test('Import from Files does not open Photos first', async () => {
+  const {mediaPicker} = await renderApp({actions: buildSaveActions(1)});
+
+  await addMoveWith('Import from Files');
+
+  await screen.findByText('Choose your clips');
+  expect(mediaPicker.pickVideos.mock.calls).toEqual([['files', 24]]);
+});

@@ -157,3 +157,11 @@ test('a move is deleted only after confirmation', async () => {
   await pressText('Delete');
   await expectStoredCount(services, 'moves', 0);
 });
+
+test('the footer of a trimmed move starts the next cut at its end', async () => {
+  const services = await openEditor({...VIDEO_FIELDS, outMs: 4000});
+
+  await pressText('Save, cut next');
+
+  await expectStoredRecords(services, 'moveDrafts', [{inMs: 4000}]);
+});

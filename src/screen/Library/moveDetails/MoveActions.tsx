@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, Card, ListRow, ProBadge} from '../../../components';
+import {Card, ListRow, ProBadge} from '../../../components';
 import {cutAnotherMove} from '../../../core/move';
+import {refreshAutomaticCover} from '../../../core/move/draftCover';
 import {getMoveLink} from '../../../domain/link/moveLink';
 import type {Move} from '../../../domain/move/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -10,7 +11,7 @@ import {usePlan} from '../../../hooks/usePlan';
 import {useShareAction} from '../../../hooks/useShareAction';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useOpenLink} from '../../../widgets/MovePreview';
-import {createSourceActions} from '../moveSources';
+import {MoveSourceSheet} from '../../../widgets/MoveSourceSheet';
 
 export function MoveActions({move}: {move: Move}): ReactElement {
   const {t} = useTranslation();
@@ -26,9 +27,9 @@ export function MoveActions({move}: {move: Move}): ReactElement {
   function startAnotherCut(): void {
     // The focus check ignores a second tap during the transition.
     if (navigation.isFocused() && requireQuota('moves') > 0) {
-      navigation.navigate('MoveEditor', {
-        moveId: dispatch(cutAnotherMove(move.id)),
-      });
+      const moveId = dispatch(cutAnotherMove(move.id));
+      dispatch(refreshAutomaticCover(moveId));
+      navigation.navigate('MoveEditor', {moveId});
     }
   }
 
@@ -72,15 +73,12 @@ export function MoveActions({move}: {move: Move}): ReactElement {
           onPress={() => deleteMove(move)}
         />
       </Card>
-      <ActionSheet
+      <MoveSourceSheet
         title={t('library.move.attachClip')}
         isOpen={isAttachMenuOpen}
         onClose={() => setIsAttachMenuOpen(false)}
-        actions={createSourceActions(
-          ['Film', 'ImportClips'],
-          route => navigation.navigate(route, {draftId: move.id}),
-          t,
-        )}
+        draftId={move.id}
+        isLinkOffered={false}
       />
     </>
   );

@@ -1,20 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {
-  ActionSheet,
-  Button,
-  EmptyState,
-  FloatingButton,
-} from '../../../components';
+import {Button, EmptyState, FloatingButton} from '../../../components';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {usePlan} from '../../../hooks/usePlan';
 import {SPACING} from '../../../utils/sizes';
-import {
-  createSourceActions,
-  MOVE_SOURCE_ROUTES,
-  type MoveSourceRoute,
-} from '../moveSources';
+import {MoveSourceSheet} from '../../../widgets/MoveSourceSheet';
 import {DraftOffers} from '../unfinished/DraftOffers';
 import {OrphanedVideoOffer} from '../unfinished/OrphanedVideoOffer';
 import {MoveFilterBar} from './MoveFilterBar';
@@ -27,12 +18,13 @@ export function MovesSegment({search}: {search: MoveSearch}): ReactElement {
   const {requireQuota} = usePlan();
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
 
-  function startAddingMove(route: MoveSourceRoute): void {
-    if (requireQuota('moves') > 0) {
-      // An active filter could hide the new move on return.
-      search.clearFilter();
-      navigation.navigate(route);
+  function prepareNewMove(): boolean {
+    if (requireQuota('moves') === 0) {
+      return false;
     }
+    // An active filter could hide the new move on return.
+    search.clearFilter();
+    return true;
   }
 
   function openSharedFile(): void {
@@ -93,12 +85,12 @@ export function MovesSegment({search}: {search: MoveSearch}): ReactElement {
           />
         </>
       )}
-      <ActionSheet
+      <MoveSourceSheet
         title={t('library.add.title')}
         isOpen={isAddMenuOpen}
         onClose={() => setIsAddMenuOpen(false)}
-        actions={[
-          ...createSourceActions(MOVE_SOURCE_ROUTES, startAddingMove, t),
+        shouldOpenSource={prepareNewMove}
+        extraActions={[
           {
             label: t('packages.open'),
             description: t('packages.openHint'),

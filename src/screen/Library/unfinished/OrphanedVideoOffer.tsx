@@ -2,6 +2,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner, Button, Sheet} from '../../../components';
+import {startBeatDetection} from '../../../core/beat';
 import {describeMediaError} from '../../../core/media/describeMediaError';
 import {createMoveDraft, readVideoSource} from '../../../core/move';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -40,9 +41,9 @@ export function OrphanedVideoOffer(): ReactElement | null {
     setIsCreatingDraft(true);
     try {
       const source = await dispatch(readVideoSource(videoPath));
-      navigation.navigate('MoveEditor', {
-        moveId: dispatch(createMoveDraft(source)),
-      });
+      const moveId = dispatch(createMoveDraft(source));
+      dispatch(startBeatDetection({ownerType: 'moveDraft', ownerId: moveId}));
+      navigation.navigate('MoveEditor', {moveId});
     } catch (error) {
       showToast('error', describeMediaError(error, t));
     } finally {
