@@ -78,10 +78,5 @@ export function OptionsSheet({
 }
 
 const styles = StyleSheet.create({
-  pageSetup: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.sm,
-  },
+  pageSetup: {gap: SPACING.sm},
 });
