@@ -32,7 +32,9 @@ export async function createPersistedStore(
   services: Services,
   library: StoredLibrary,
 ): Promise<PersistedStore> {
-  const writer = createRecordWriter(services, library);
+  const writer = createRecordWriter(services, library, releasedPaths =>
+    mediaCollector.collectMedia(releasedPaths),
+  );
   // A commit reduces before its write, and the dispatch reuses that result.
   const memoizedReducer = lruMemoize(rootReducer, shallowEqual);
   const enqueueWrite = createTaskQueue();
@@ -47,25 +49,11 @@ export async function createPersistedStore(
     }
   }
 
-  function completeWrite(releasedPaths: string[]): void {
-    setWriteError(null);
-    mediaCollector.collectMedia(releasedPaths);
-  }
-
-  async function writeState(state: RootState): Promise<string[]> {
-    try {
-      return await writer.writeState(state);
-    } catch (error) {
-      // Collects the media that was kept only for this write.
-      mediaCollector.collectMedia([]);
-      throw error;
-    }
-  }
-
   function confirmSaved(): Promise<void> {
     return enqueueWrite(async () => {
       try {
-        completeWrite(await writeState(store.getState()));
+        await writer.writeState(store.getState());
+        setWriteError(null);
       } catch (error) {
         setWriteError(error as Error);
         throw error;
@@ -81,12 +69,14 @@ export async function createPersistedStore(
         return;
       }
       const nextState = memoizedReducer(getSlices(store.getState()), action);
-      const releasedPaths = await writeState(nextState);
+      await writer.writeState(nextState);
       const latestAction = getAction(store.getState());
       if (latestAction) {
         store.dispatch(latestAction);
       }
-      completeWrite(releasedPaths);
+      setWriteError(null);
+      // Until the dispatch, the store still referenced the released media.
+      mediaCollector.collectMedia([]);
     });
   }
 

@@ -8,29 +8,33 @@ import {classifyWriteError} from './storageFull';
 import type {StoredLibrary} from './types';
 
 export interface RecordWriter {
-  /**
-   * Writes the records that differ from the stored state, and resolves to the
-   * media paths that they no longer reference. Calls must not overlap.
-   */
-  writeState(state: RootState): Promise<string[]>;
+  /** Writes the records that differ from the stored state. Calls must not overlap. */
+  writeState(state: RootState): Promise<void>;
   /** The state that is being written or, between writes, the stored state. */
   getPendingState(): RootState;
   getStoredState(): RootState;
   getRevision(): number;
 }
 
+/**
+ * `onWriteEnd` receives the media paths that a write released, or none if it
+ * failed. It runs in the same tick in which the stored state changes.
+ */
 export function createRecordWriter(
   {files, keyValueStore}: Services,
   library: StoredLibrary,
+  onWriteEnd: (releasedPaths: string[]) => void,
 ): RecordWriter {
   let stored = library;
-  let pendingState: RootState | null = null;
+  let pendingState = library.state;
 
-  async function writeState(state: RootState): Promise<string[]> {
+  async function writeState(state: RootState): Promise<void> {
+    pendingState = state;
     const changes = diffStates(stored.state, state);
     if (changes.length === 0) {
       stored = {...stored, state};
-      return [];
+      onWriteEnd([]);
+      return;
     }
     // The entitlement is refreshed on every launch, and is in no snapshot.
     const isEdit = changes.some(({sliceName}) => sliceName !== 'entitlement');
@@ -44,21 +48,20 @@ export function createRecordWriter(
     for (const path of releasedPaths) {
       entries[RELEASED_KEY_PREFIX + path] = 'true';
     }
-    pendingState = state;
     try {
       await keyValueStore.setMany(entries);
     } catch (error) {
+      pendingState = stored.state;
+      onWriteEnd([]);
       throw await classifyWriteError(files, error);
-    } finally {
-      pendingState = null;
     }
     stored = {state, revision, chunkCounts, releasedPaths};
-    return releasedPaths;
+    onWriteEnd(releasedPaths);
   }
 
   return {
     writeState,
-    getPendingState: () => pendingState ?? stored.state,
+    getPendingState: () => pendingState,
     getStoredState: () => stored.state,
     getRevision: () => stored.revision,
   };

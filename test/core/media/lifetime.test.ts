@@ -195,3 +195,17 @@ test('a draft that is discarded during its first write keeps its video until the
   await app.saveActions();
   expect(hasFile(draft.videoPath)).toBe(false);
 });
+
+test('a deleted video is not offered back at the moment its write ends', async () => {
+  const resumeWrites = device.keyValueStore.writes.pause();
+  const resumeReads = device.files.reads.pause();
+  const write = app.saveActions(deleteMove(move.id));
+  const orphanedVideos = app.store.dispatch(findOrphanedVideos());
+  await flushPromises();
+
+  resumeReads();
+  resumeWrites();
+  await write;
+
+  expect(await orphanedVideos).toEqual([]);
+});
