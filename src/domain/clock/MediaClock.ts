@@ -13,7 +13,15 @@ import {PositionPoller} from './PositionPoller';
 import type {PlayerHandle} from './types';
 
 /** A longer wait was buffering, which the next start is unlikely to repeat. */
-const MAX_START_LATENCY_MS = 150;
+const MAX_LATENCY_MS = 250;
+const LATENCY_WINDOW_MS = 500;
+
+/** A command to the player whose latency is being measured. */
+interface Restart {
+  kind: 'start' | 'lap';
+  positionMs: number;
+  timeMs: number;
+}
 
 /** Keeps the clock model in step with a player, or runs it free. */
 export class MediaClock {
@@ -23,7 +31,8 @@ export class MediaClock {
   revision = 0;
   /** How long the player last took to move after `start`. */
   startLatencyMs = 0;
-  private startRevision = -1;
+  private lastLap?: {startMs: number; rate: number; latencyMs: number};
+  private restart?: Restart;
   private player: PlayerHandle | null = null;
   private readonly poller = new PositionPoller(reading =>
     this.addReading(reading),
@@ -36,6 +45,7 @@ export class MediaClock {
     if (player !== this.player) {
       this.player = player;
       this.startLatencyMs = 0;
+      this.lastLap = undefined;
       this.seekTo(getMediaPositionMs(this.state, Date.now()));
     }
   }
@@ -50,8 +60,7 @@ export class MediaClock {
   start(): void {
     // A stop and a start within one frame leave the native `paused` prop unchanged.
     this.player?.resume();
-    this.waitForPlayer();
-    this.startRevision = this.revision;
+    this.waitForPlayer('start');
   }
 
   /** The player stops later than the clock, so it is moved back as well. */
@@ -72,10 +81,24 @@ export class MediaClock {
       // A player that has reached the end of its file has paused itself.
       this.player?.resume();
     }
-    this.restartFrom({
-      ...wrapClock(this.state, startMs, timeMs),
-      phase: shouldPause ? 'paused' : 'waiting',
-    });
+    this.restartFrom(
+      {
+        ...wrapClock(this.state, startMs, timeMs),
+        phase: shouldPause ? 'paused' : 'waiting',
+      },
+      'lap',
+    );
+  }
+
+  /** The expected wait at `startMs` after a lap, or null before the first one. */
+  getLapLatencyMs(startMs: number): number | null {
+    if (this.isFreeRunning) {
+      return 0;
+    }
+    const {lastLap, state} = this;
+    return lastLap?.startMs === startMs && lastLap.rate === state.rate
+      ? lastLap.latencyMs
+      : null;
   }
 
   setRate(rate: number): void {
@@ -93,8 +116,10 @@ export class MediaClock {
   addReading(reading: Reading): void {
     const previousState = this.state;
     this.state = applyReading(previousState, reading);
+    if (this.restart && this.state.phase === 'running') {
+      this.measureLatency(this.restart);
+    }
     if (this.state.phase !== previousState.phase) {
-      this.measureStartLatency(previousState, reading);
       this.restartPolling();
     }
     if (this.state !== previousState) {
@@ -102,31 +127,41 @@ export class MediaClock {
     }
   }
 
-  private waitForPlayer(): void {
-    this.restartFrom(updateClock(this.state, {phase: 'waiting'}, Date.now()));
+  private waitForPlayer(kind?: Restart['kind']): void {
+    this.restartFrom(
+      updateClock(this.state, {phase: 'waiting'}, Date.now()),
+      kind,
+    );
   }
 
-  private measureStartLatency(
-    {anchorTimeMs, anchorPositionMs, rate}: ClockState,
-    {timeMs, positionMs}: Reading,
-  ): void {
-    if (this.revision === this.startRevision) {
-      const latencyMs =
-        timeMs - anchorTimeMs - (positionMs - anchorPositionMs) / rate;
-      this.startLatencyMs = clamp(latencyMs, 0, MAX_START_LATENCY_MS);
+  /** Repeats on each early reading, since a player may move and then stall. */
+  private measureLatency(restart: Restart): void {
+    const {anchorTimeMs, anchorPositionMs, rate} = this.state;
+    const elapsedMs = anchorTimeMs - restart.timeMs;
+    if (elapsedMs > LATENCY_WINDOW_MS) {
+      return;
+    }
+    const playedMs = (anchorPositionMs - restart.positionMs) / rate;
+    const latencyMs = clamp(elapsedMs - playedMs, 0, MAX_LATENCY_MS);
+    if (restart.kind === 'start') {
+      this.startLatencyMs = latencyMs;
+    } else {
+      this.lastLap = {startMs: restart.positionMs, rate, latencyMs};
     }
   }
 
   /** Unless paused, waits for the player to move or runs free at once. */
-  private restartFrom(state: ClockState): void {
+  private restartFrom(state: ClockState, kind?: Restart['kind']): void {
     const activePhase = this.isFreeRunning ? 'running' : 'waiting';
     this.applyDiscontinuity(
       state.phase === 'paused' ? state : {...state, phase: activePhase},
+      kind && {kind, positionMs: state.anchorPositionMs, timeMs: Date.now()},
     );
   }
 
-  private applyDiscontinuity(state: ClockState): void {
+  private applyDiscontinuity(state: ClockState, restart?: Restart): void {
     this.state = state;
+    this.restart = restart;
     this.revision += 1;
     this.restartPolling();
     this.onChange();

@@ -62,6 +62,14 @@ export class Transport {
     return this.state.loop ?? this.getPlayableRange();
   }
 
+  /** Null without a loop, and when a count-in separates the laps. */
+  getNextLapStartMs(): number | null {
+    const {loop} = this.state;
+    return loop && !this.callbacks.getCountIn?.(loop.startMs)
+      ? loop.startMs
+      : null;
+  }
+
   play = (): void => {
     if (this.state.isPlaying || this.state.status === 'error') {
       return;

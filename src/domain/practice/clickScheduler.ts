@@ -33,6 +33,8 @@ export function startClickScheduler(
   let {revision} = clock;
   let scheduledUntilMs = getMediaPositionMs(clock.state, Date.now());
   let pendingClicks: PendingClick[] = [];
+  /** The first click of the next lap, once it is scheduled. */
+  let lapClick: PendingClick | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getDelayMs(positionMs: number, nowMs: number): number {
@@ -42,8 +44,7 @@ export function startClickScheduler(
   }
 
   /** Cancels the clicks that a jump, a correction or a new loop has made wrong. */
-  function cancelStaleClicks(nowMs: number): void {
-    const hasJumped = revision !== clock.revision;
+  function cancelStaleClicks(nowMs: number, hasJumped: boolean): void {
     remove(pendingClicks, click => click.timeMs < nowMs);
     const staleClicks = remove(
       pendingClicks,
@@ -61,13 +62,51 @@ export function startClickScheduler(
           scheduledUntilMs,
           ...staleClicks.map(click => click.positionMs),
         );
-    revision = clock.revision;
+  }
+
+  /** Waiting until the player is seen moving would make this click late. */
+  function scheduleLapClick(nowMs: number): void {
+    const startMs = transport.getNextLapStartMs();
+    const lapEndDelayMs = getDelayMs(transport.getActiveRange().endMs, nowMs);
+    if (lapClick || startMs === null || lapEndDelayMs > LOOKAHEAD_MS) {
+      return;
+    }
+    const latencyMs = clock.getLapLatencyMs(startMs);
+    const [click] = listClicks(sections, {startMs, endMs: startMs + 1});
+    if (click && latencyMs !== null) {
+      const delayMs = Math.max(0, lapEndDelayMs) + latencyMs;
+      const cancel = scheduleClick(click.kind, delayMs);
+      lapClick = {positionMs: startMs, timeMs: nowMs + delayMs, cancel};
+    }
+  }
+
+  /** Keeps the lap's click if its lap has begun, and cancels it if none will. */
+  function reconcileLapClick(nowMs: number, hasJumped: boolean): void {
+    if (!lapClick || lapClick.timeMs < nowMs - LOOKAHEAD_MS) {
+      lapClick = null;
+      return;
+    }
+    const {positionMs, timeMs, cancel} = lapClick;
+    const {phase, anchorPositionMs} = clock.state;
+    if (hasJumped && phase !== 'paused' && anchorPositionMs === positionMs) {
+      scheduledUntilMs = positionMs + 1;
+      lapClick = null;
+    } else if (
+      timeMs - nowMs >= MIN_CANCEL_LEAD_MS &&
+      (hasJumped || transport.getNextLapStartMs() !== positionMs)
+    ) {
+      cancel();
+      lapClick = null;
+    }
   }
 
   function scheduleAhead(): void {
     clearTimeout(timer);
     const nowMs = Date.now();
-    cancelStaleClicks(nowMs);
+    const hasJumped = revision !== clock.revision;
+    revision = clock.revision;
+    cancelStaleClicks(nowMs, hasJumped);
+    reconcileLapClick(nowMs, hasJumped);
     if (clock.state.phase !== 'running') {
       return;
     }
@@ -88,6 +127,7 @@ export function startClickScheduler(
       }
     }
     scheduledUntilMs = Math.max(scheduledUntilMs, endMs);
+    scheduleLapClick(nowMs);
     timer = setTimeout(scheduleAhead, SCHEDULE_INTERVAL_MS);
   }
 
@@ -97,6 +137,7 @@ export function startClickScheduler(
     unsubscribe();
     clearTimeout(timer);
     pendingClicks.forEach(click => click.cancel());
+    lapClick?.cancel();
   };
 }
 

@@ -4,11 +4,13 @@ import {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import type {ClockState} from '../../domain/clock/clockModel';
 import {
   FRAME_LEAD_MS,
   getFramePositionMs,
 } from '../../domain/clock/framePosition';
 import type {Transport} from '../../domain/clock/Transport';
+import type {ActiveCountIn} from '../../domain/clock/types';
 import {getCountInCount} from '../../domain/practice/countIn';
 
 export interface Clock {
@@ -20,21 +22,35 @@ export interface Clock {
   getPositionMs(): number;
 }
 
-/** Evaluates the transport's clock model on every frame of the UI thread. */
-export function useClock(transport: Transport, isPlaying: boolean): Clock {
-  const model = useSharedValue({
+/** What the UI thread needs from the transport to draw a frame. */
+interface FrameModel {
+  state: ClockState;
+  countIn: ActiveCountIn | null;
+  nextLapStartMs: number | null;
+}
+
+function getFrameModel(transport: Transport): FrameModel {
+  return {
     state: transport.clock.state,
     countIn: transport.countIn,
-  });
+    nextLapStartMs: transport.getNextLapStartMs(),
+  };
+}
+
+/** Evaluates the transport's clock model on every frame of the UI thread. */
+export function useClock(transport: Transport, isPlaying: boolean): Clock {
+  const model = useSharedValue(getFrameModel(transport));
   const positionMs = useSharedValue(transport.getPositionMs());
   const countInCount = useSharedValue<number | null>(null);
 
   const updateFrame = useCallback(() => {
     'worklet';
-    const {state, countIn} = model.get();
+    const {state, countIn, nextLapStartMs} = model.get();
     // performance.now() has a different origin on each thread on iOS.
     const timeMs = Date.now();
-    positionMs.set(getFramePositionMs(state, timeMs, positionMs.get()));
+    positionMs.set(
+      getFramePositionMs(state, timeMs, positionMs.get(), nextLapStartMs),
+    );
     countInCount.set(
       getCountInCount(countIn, timeMs + FRAME_LEAD_MS - state.speakerDelayMs),
     );
@@ -49,7 +65,7 @@ export function useClock(transport: Transport, isPlaying: boolean): Clock {
   useEffect(
     () =>
       transport.subscribe(() => {
-        model.set({state: transport.clock.state, countIn: transport.countIn});
+        model.set(getFrameModel(transport));
         if (!transport.state.isPlaying) {
           positionMs.set(transport.getPositionMs());
           countInCount.set(null);

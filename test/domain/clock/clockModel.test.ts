@@ -121,6 +121,21 @@ test('a correction just after a frame does not take back what it drew', () => {
   ]);
 });
 
+describe('at the end of a lap from 1,000 to 2,000 ms', () => {
+  const clock = createRunningClock({
+    anchorPositionMs: 1900,
+    maxPositionMs: 1999,
+  });
+
+  test('a frame draws the next lap before the clock has wrapped', () => {
+    expect(getFramePositionMs(clock, 95, 1987, 1000)).toBe(1000);
+  });
+
+  test('a late correction does not draw the previous lap again', () => {
+    expect(getFramePositionMs(clock, 80, 1000, 1000)).toBe(1000);
+  });
+});
+
 test('no sequence of readings moves the clock backward', () => {
   const readingArbitrary = fc.record({
     positionMs: fc.nat(4000),

@@ -39,6 +39,19 @@ describe('with a player', () => {
     },
   );
 
+  test('the start latency includes a stall after the first movement', async () => {
+    const {transport, player} = createPlayerTransport({
+      progressIntervalMs: 60_000,
+    });
+    player.readPositionMs = async () =>
+      Math.max(Math.min(Date.now(), 20), Date.now() - 60);
+
+    transport.play();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(transport.clock.startLatencyMs).toBe(60);
+  });
+
   test('the clock holds while buffering', async () => {
     const {transport, player} = createPlayerTransport({
       progressIntervalMs: 60_000,

@@ -86,6 +86,59 @@ describe('the scheduler', () => {
     expect(listTimesMs()).toEqual([0, 500, 1000, 1500, 2000]);
   });
 
+  describe('near the end of a lap', () => {
+    function playUntilLapClickIsScheduled() {
+      const {transport, listTimesMs} = startClicks();
+      transport.setLoop({startMs: 0, endMs: 1000});
+      transport.play();
+      jest.advanceTimersByTime(900);
+      return {transport, listTimesMs};
+    }
+
+    test('has scheduled the next 1', () => {
+      const {listTimesMs} = playUntilLapClickIsScheduled();
+
+      expect(listTimesMs()).toEqual([0, 500, 1000]);
+    });
+
+    test('cancels the next 1 on pause', () => {
+      const {transport, listTimesMs} = playUntilLapClickIsScheduled();
+
+      transport.pause();
+
+      expect(listTimesMs()).toEqual([0, 500]);
+    });
+
+    test('clicks once when the loop is turned off', () => {
+      const {transport, listTimesMs} = playUntilLapClickIsScheduled();
+
+      transport.setLoop(null);
+      jest.advanceTimersByTime(200);
+
+      expect(listTimesMs()).toEqual([0, 500, 1000]);
+    });
+
+    test('clicks once when the next lap changes the rate', () => {
+      const {transport, listTimesMs} = playUntilLapClickIsScheduled();
+
+      transport.callbacks.onLap = () => transport.setRate(0.5);
+      jest.advanceTimersByTime(1100);
+
+      expect(listTimesMs()).toEqual([0, 500, 1000, 2000]);
+    });
+  });
+
+  test('times the 1 of a later lap by the latency of the first', async () => {
+    const {transport, listTimesMs} = startClicks(
+      createPlayerTransport({latencyMs: 100}).transport,
+    );
+    transport.setLoop({startMs: 0, endMs: 1000});
+    transport.play();
+    await jest.advanceTimersByTimeAsync(2900);
+
+    expect(listTimesMs().slice(4)).toEqual([2300, 2800]);
+  });
+
   test('cancels a scheduled click on pause', () => {
     const {transport, listTimesMs} = startClicks();
     transport.play();
