@@ -1,11 +1,14 @@
 import {useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import Video, {type VideoRef} from 'react-native-video';
+import Video, {SelectedTrackType, type VideoRef} from 'react-native-video';
 import type {Scene} from '../../domain/routine/scenes';
 import type {Playback} from '../Player';
 import {StageCard} from './StageCard';
 import {useClipSync} from './useClipSync';
+
+/** With audio, ExoPlayer applies a new rate only after its buffer has drained. */
+const NO_AUDIO_TRACK = {type: SelectedTrackType.DISABLED};
 
 export interface ClipVideoProps {
   uri: string;
@@ -68,6 +71,7 @@ export function ClipVideo({
           rate={(scene.rate || 1) * playback.rate * rateFactor}
           resizeMode="contain"
           muted
+          selectedAudioTrack={NO_AUDIO_TRACK}
           disableFocus
           disableAudioSessionManagement
           allowsExternalPlayback={false}

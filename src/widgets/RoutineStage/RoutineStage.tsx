@@ -16,7 +16,7 @@ import {StageCard} from './StageCard';
 import {useIsClockRunning} from './useIsClockRunning';
 
 /** Scenes switch early by the time that a render and a player's start take. */
-const SWITCH_LEAD_MS = 45;
+const SWITCH_LEAD_MS = 80;
 const MIN_CAPTIONED_SIZE = {width: 180, height: 96};
 
 interface RoutineStageProps {

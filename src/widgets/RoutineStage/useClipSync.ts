@@ -10,6 +10,8 @@ import {
 const SYNC_INTERVAL_MS = 80;
 /** A slow decoder would never finish a seek that is repeated sooner. */
 const SEEK_RETRY_MS = 1000;
+/** A seek aims this far ahead of a running clock, which moves on meanwhile. */
+const SEEK_LEAD_MS = 100;
 
 interface ClipSyncOptions {
   videoRef: RefObject<VideoRef | null>;
@@ -71,18 +73,18 @@ export function useClipSync({
         return;
       }
       const targetMs = getSourcePositionMs(segment, positionMs);
-      const lagMs =
-        (targetMs - actualSeconds * 1000) /
-        (segment.rate * transport.state.rate);
+      const sourceRate = segment.rate * transport.state.rate;
+      const lagMs = (targetMs - actualSeconds * 1000) / sourceRate;
       const correction = getSyncCorrection(lagMs);
-      const {revision} = transport.clock;
+      const {revision, state} = transport.clock;
       const isSeekPending =
         revision === lastSeek.revision &&
         Date.now() - lastSeek.timeMs < SEEK_RETRY_MS;
       setRateFactor(correction.rateFactor);
       if (correction.shouldSeek && !isSeekPending) {
         lastSeek = {timeMs: Date.now(), revision};
-        videoRef.current?.seek(targetMs / 1000);
+        const leadMs = state.phase === 'running' ? SEEK_LEAD_MS : 0;
+        videoRef.current?.seek((targetMs + leadMs * sourceRate) / 1000);
         // A player that has reached the end of its file has paused itself.
         videoRef.current?.resume();
       }
