@@ -14,8 +14,8 @@ interface Stacks<Value> {
 }
 
 export interface UndoHistory<Value> extends Stacks<Value> {
-  /** Records an undo step from the current value, then applies `nextValue`. */
-  applyEdit(nextValue: Value): void;
+  /** Records an undo step and applies `nextValue`. `currentValue` defaults to the rendered one. */
+  applyEdit(nextValue: Value, currentValue?: Value): void;
   undo(): void;
   redo(): void;
 }
@@ -32,8 +32,8 @@ export function useUndoHistory<Value>(
   const [stacks, setStacks] = useState<Stacks<Value>>({past: [], future: []});
 
   const applyEdit = useCallback(
-    (nextValue: Value) => {
-      const step = {before: value, after: nextValue};
+    (nextValue: Value, currentValue: Value = value) => {
+      const step = {before: currentValue, after: nextValue};
       setStacks(({past}) => ({
         past: [...past, step].slice(-MAX_UNDO_STEPS),
         future: [],

@@ -1,3 +1,4 @@
+import type {TimeRange} from '../clock/types';
 import {
   findSectionIndex,
   getBeatPosition,
@@ -9,7 +10,6 @@ import type {CountSection} from '../count/types';
 import {getTrimEndMs} from '../move/trim';
 import type {Move} from '../move/types';
 import {getMovePhrase} from '../routine/fitClip';
-import type {TimeSpan} from '../routine/types';
 
 export interface VideoCut {
   /** The time in the original file at which the cut file starts. */
@@ -18,7 +18,7 @@ export interface VideoCut {
 }
 
 /** The trim, and a count 1 just before it, from which a routine plays the move. */
-export function getSharedSpan(move: Move): TimeSpan {
+export function getSharedSpan(move: Move): TimeRange {
   return {
     startMs: Math.min(move.inMs, getMovePhrase(move).startMs),
     endMs: getTrimEndMs(move),
@@ -59,7 +59,7 @@ function restartSection(section: CountSection, endMs: number): CountSection[] {
 
 function cutSections(
   sections: readonly CountSection[],
-  {startMs, endMs}: TimeSpan,
+  {startMs, endMs}: TimeRange,
 ): CountSection[] {
   const [first, ...following] = sections
     .slice(findSectionIndex(sections, startMs))

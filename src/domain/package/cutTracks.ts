@@ -9,8 +9,8 @@ import {
   type InputAudioTrack,
   type Output,
 } from 'mediabunny';
+import type {TimeRange} from '../clock/types';
 import {UnusableMediaError} from '../media/mediaProblem';
-import type {TimeSpan} from '../routine/types';
 
 /** In H.264 and HEVC, at most this many later frames are decoded before a frame. */
 const MAX_REORDER_DEPTH = 16;
@@ -47,7 +47,7 @@ function shiftPacket(
 export async function addVideoTrack(
   input: Input,
   output: Output,
-  span: TimeSpan,
+  span: TimeRange,
 ): Promise<TrackCopier & {originSeconds: number}> {
   const track = await input.getPrimaryVideoTrack();
   const codec = await track?.getCodec();
@@ -124,7 +124,7 @@ function createSilence(
 export async function addAudioTrack(
   input: Input,
   output: Output,
-  span: TimeSpan,
+  span: TimeRange,
   originSeconds: number,
 ): Promise<TrackCopier | null> {
   const track = await findAudioTrack(input);

@@ -9,10 +9,10 @@ import {
   StreamTarget,
   type StreamTargetChunk,
 } from 'mediabunny';
+import type {TimeRange} from '../clock/types';
 import type {ByteSource} from '../media/byteSource';
 import {UnusableMediaError} from '../media/mediaProblem';
 import {hasSplicedVideo} from '../media/readMp4Layout';
-import type {TimeSpan} from '../routine/types';
 import {addAudioTrack, addVideoTrack} from './cutTracks';
 
 export const WRITE_CHUNK_BYTES = 2 * 1024 ** 2;
@@ -21,7 +21,7 @@ const INTERLEAVE_MS = 500;
 
 export interface CutOptions {
   source: ByteSource;
-  span: TimeSpan;
+  span: TimeRange;
   writeBytes(bytes: Uint8Array<ArrayBuffer>, startByte: number): Promise<void>;
   /** `fraction` runs from 0 to 1. Throwing stops the cut. */
   onProgress?(fraction: number): void;

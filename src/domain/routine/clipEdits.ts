@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import type {TimeRange} from '../clock/types';
 import {snapToCount} from '../count/snapToCount';
 import type {Move} from '../move/types';
 import {
@@ -15,7 +16,7 @@ import {
   type EditResult,
 } from './editResult';
 import {getMovePhrase, getPhraseRate} from './fitClip';
-import type {Routine, TimelineClip, TimeSpan} from './types';
+import type {Routine, TimelineClip} from './types';
 import {validateClip} from './validateTimeline';
 
 /** A gap under one count, less rounding error, is too short for a new clip. */
@@ -52,7 +53,7 @@ export function listTrackClips(
 function findGap(
   routine: Routine,
   {track, startMs}: ClipPlacement,
-): TimeSpan | undefined {
+): TimeRange | undefined {
   const laterClips = listTrackClips(routine.clips, track).filter(
     clip => clip.endMs > startMs,
   );
@@ -83,6 +84,14 @@ function insertClip(
   });
 }
 
+/** From 0:00, skips an opening rest, so that the first move lands on a count. */
+function getInsertionMs({sections}: Routine, playheadMs: number): number {
+  const firstCountedSection = sections.find(({kind}) => kind === 'counted');
+  return playheadMs === 0 && firstCountedSection
+    ? firstCountedSection.startMs
+    : snapToCount(sections, playheadMs);
+}
+
 /** Adds one lap of `move`, or one cycle when its duration is unknown. */
 export function addMoveClip(
   routine: Routine,
@@ -97,7 +106,7 @@ export function addMoveClip(
       id,
       moveId: move.id,
       track,
-      startMs: snapToCount(routine.sections, startMs),
+      startMs: getInsertionMs(routine, startMs),
     },
     clipStartMs => {
       const section = getSectionAt(routine.sections, clipStartMs);

@@ -1,7 +1,7 @@
+import type {TimeRange} from '../clock/types';
 import {findSectionIndex} from '../count/beatMath';
 import {snapToCount} from '../count/snapToCount';
 import type {CountSection} from '../count/types';
-import type {TimeSpan} from './types';
 
 // A rest is measured at its stored `bpm`, so that a clip keeps a length in it.
 
@@ -13,7 +13,7 @@ export function getBeatLengthMs(section: CountSection): number {
 /** The fractional number of counts in `span`, across tempo changes. */
 export function measureCounts(
   sections: readonly CountSection[],
-  span: TimeSpan,
+  span: TimeRange,
 ): number {
   'worklet';
   let total = 0;
@@ -67,9 +67,9 @@ export function offsetByCounts(
 /** Moves `span` to `startMs`, keeping its number of counts (at least one). */
 export function moveSpan(
   sections: readonly CountSection[],
-  span: TimeSpan,
+  span: TimeRange,
   startMs: number,
-): TimeSpan {
+): TimeRange {
   'worklet';
   const countLength = Math.max(1, measureCounts(sections, span));
   return {startMs, endMs: offsetByCounts(sections, startMs, countLength)};

@@ -1,16 +1,16 @@
+import type {TimeRange} from '../clock/types';
 import {snapToCount} from '../count/snapToCount';
 import type {CountSection} from '../count/types';
 import {measureCounts, moveSpan, offsetByCounts} from './countSpans';
-import type {TimeSpan} from './types';
 
 export type DragHandle = 'body' | 'start' | 'end';
 
 function dragBody(
   sections: readonly CountSection[],
   durationMs: number,
-  span: TimeSpan,
+  span: TimeRange,
   deltaMs: number,
-): TimeSpan {
+): TimeRange {
   'worklet';
   const latestStartMs = offsetByCounts(
     sections,
@@ -29,10 +29,10 @@ function dragBody(
 export function dragSpan(
   sections: readonly CountSection[],
   durationMs: number,
-  span: TimeSpan,
+  span: TimeRange,
   handle: DragHandle,
   deltaMs: number,
-): TimeSpan {
+): TimeRange {
   'worklet';
   if (handle === 'body') {
     return dragBody(sections, durationMs, span, deltaMs);

@@ -1,3 +1,4 @@
+import type {TimeRange} from '../clock/types';
 import {
   getBeatPosition,
   getCountNumber,
@@ -8,7 +9,6 @@ import type {CountSection} from '../count/types';
 import {findPrimarySection} from '../move/moveBpm';
 import type {Move} from '../move/types';
 import {getBeatLengthMs} from './countSpans';
-import type {TimeSpan} from './types';
 
 export const MIN_CLIP_RATE = 0.7;
 export const MAX_CLIP_RATE = 1.4;
@@ -18,7 +18,7 @@ const TRIM_TOLERANCE_BEATS = 0.25;
 const ROUNDING_TOLERANCE_MS = 3;
 
 /** A span of routine time during which the video advances at one rate. */
-export interface ClipSegment extends TimeSpan {
+export interface ClipSegment extends TimeRange {
   /** The position in the move's file at `startMs`. */
   sourceStartMs: number;
   /** File time per unit of routine time. 0 holds a frame. */
@@ -95,7 +95,7 @@ export function getPhraseRate(
     : 1;
 }
 
-interface TempoSpan extends TimeSpan {
+interface TempoSpan extends TimeRange {
   rate: number;
   /** File time played before `startMs`, summed over all laps. */
   elapsedMs: number;
@@ -106,7 +106,7 @@ function getElapsedMsAtEnd(span: TempoSpan): number {
 }
 
 function splitByTempo(
-  clip: TimeSpan,
+  clip: TimeRange,
   phrase: MovePhrase,
   sections: readonly CountSection[],
 ): TempoSpan[] {
@@ -167,7 +167,7 @@ function splitByLap(span: TempoSpan, phrase: MovePhrase): ClipSegment[] {
 
 /** Contiguous segments that cover `clip`, with the move's 1 on its start. */
 export function fitClip(
-  clip: TimeSpan,
+  clip: TimeRange,
   move: Move,
   sections: readonly CountSection[],
 ): ClipSegment[] {

@@ -1,3 +1,4 @@
+import type {TimeRange} from '../clock/types';
 import {snapToCount} from '../count/snapToCount';
 import type {CountSection} from '../count/types';
 import {putClip} from './clipEdits';
@@ -5,10 +6,10 @@ import {offsetByCounts} from './countSpans';
 import {putCue} from './cueEdits';
 import {dragSpan, type DragHandle} from './dragSpan';
 import {acceptEdit, type EditResult} from './editResult';
-import type {Cue, Routine, TimelineClip, TimeSpan} from './types';
+import type {Cue, Routine, TimelineClip} from './types';
 
 /** A clip or a cue, reduced to what selecting and dragging need. */
-export interface LaneItem extends TimeSpan {
+export interface LaneItem extends TimeRange {
   kind: 'clip' | 'cue';
   id: string;
   /** A clip's track. Cues use the lane after the last track. */
@@ -44,7 +45,7 @@ export function getCueItem(
 
 /** Edge handles lie mostly outside the item, so a short item keeps a body. */
 export function findHandleAt(
-  item: TimeSpan,
+  item: TimeRange,
   positionMs: number,
   handleLengthMs: number,
 ): DragHandle | null {

@@ -1,7 +1,8 @@
+import type {TimeRange} from '../clock/types';
 import type {Move} from '../move/types';
 import {listTrackClips} from './clipEdits';
 import {fitClip, type ClipSegment} from './fitClip';
-import type {Routine, TimeSpan} from './types';
+import type {Routine} from './types';
 
 /** One fitted segment of a clip, with what the stage needs to play it. */
 export interface Scene extends ClipSegment {
@@ -41,7 +42,7 @@ export function findPreload(
   scenes: readonly Scene[],
   nextIndex: number,
   currentScene: Scene | undefined,
-  loop: TimeSpan | null,
+  loop: TimeRange | null,
 ): Preload | undefined {
   const isOnOtherPlayer = (scene: Scene): boolean =>
     scene.playerKey !== currentScene?.playerKey;

@@ -1,3 +1,4 @@
+import type {TimeRange} from '../clock/types';
 import type {CountSection, CountSource} from '../count/types';
 
 export const MAX_TRACK_COUNT = 4;
@@ -6,13 +7,7 @@ export const MAX_CUE_TEXT_LENGTH = 30;
 export const DEFAULT_CUE_DURATION_MS = 1500;
 export const DEFAULT_ROUTINE_DURATION_MS = 60_000;
 
-/** Includes `startMs` and excludes `endMs`. */
-export interface TimeSpan {
-  startMs: number;
-  endMs: number;
-}
-
-export interface TimelineClip extends TimeSpan {
+export interface TimelineClip extends TimeRange {
   id: string;
   moveId: string;
   /** Zero-based, below `MAX_TRACK_COUNT`. */

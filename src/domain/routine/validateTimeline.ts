@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import type {TimeRange} from '../clock/types';
 import type {CountSection} from '../count/types';
 import {
   MAX_CUE_TEXT_LENGTH,
@@ -6,7 +7,6 @@ import {
   type Cue,
   type Routine,
   type TimelineClip,
-  type TimeSpan,
 } from './types';
 
 export type CueViolation =
@@ -28,7 +28,7 @@ export type Timeline = Pick<
 > &
   Partial<Pick<Routine, 'trackNames'>>;
 
-export function doSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
+export function doSpansOverlap(first: TimeRange, second: TimeRange): boolean {
   'worklet';
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }

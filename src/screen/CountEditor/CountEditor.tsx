@@ -33,6 +33,7 @@ import {useCountEditing} from './useCountEditing';
 import {useTapAlong} from './useTapAlong';
 
 const MIN_TALL_WINDOW_HEIGHT = 740;
+const MIN_TABLET_HEIGHT = 1000;
 
 interface CountEditorProps {
   owner: CountOwner;
@@ -66,6 +67,8 @@ export function CountEditor({
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  // A routine has no picture to share the height with.
+  const hasSpareHeight = isRoutine(record) || height >= MIN_TABLET_HEIGHT;
 
   const playback = usePlayback({...getPlayedMedia(record), initialPositionMs});
   const peaks = useWaveformPeaks(getSoundPath(record));
@@ -113,7 +116,12 @@ export function CountEditor({
           <BeatStrip {...waveformProps} height={isTall ? 104 : 68} />
           <Overview {...waveformProps} />
         </View>
-        <View style={[styles.toolPane, isLandscape && styles.half]}>
+        <View
+          style={[
+            styles.toolPane,
+            hasSpareHeight && styles.fullToolPane,
+            isLandscape && styles.half,
+          ]}>
           <ToolPanel
             owner={owner}
             record={record}
@@ -137,5 +145,6 @@ const styles = StyleSheet.create({
   landscape: {flexDirection: 'row', gap: SPACING.md},
   mediaPane: {flexGrow: 1, gap: SPACING.xs},
   toolPane: {flexBasis: 384, flexShrink: 1, gap: SPACING.sm},
+  fullToolPane: {flexBasis: 440},
   half: {flexBasis: 0, flexGrow: 1, flexShrink: 1},
 });

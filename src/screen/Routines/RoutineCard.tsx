@@ -69,7 +69,7 @@ export const RoutineCard = memo(function RoutineCardView({
         {moves.length > 0 && (
           <View style={styles.covers}>
             {moves.map(move => (
-              <MoveCover key={move.id} move={move} style={styles.fill} />
+              <MoveCover key={move.id} move={move} style={styles.cover} />
             ))}
           </View>
         )}
@@ -122,10 +122,10 @@ const useStyles = createStylesHook(palette => ({
   covers: {
     height: 96,
     flexDirection: 'row',
-    gap: 2,
-    borderRadius: RADIUS.md,
-    overflow: 'hidden',
+    gap: SPACING.xs,
   },
+  // A wider cover would crop the dancer's head from an upright picture.
+  cover: {flex: 1, maxWidth: 120, borderRadius: RADIUS.sm},
   music: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   options: {position: 'absolute', top: 6, right: 6},
   fill: {flex: 1},

@@ -17,8 +17,8 @@ import {FREE_LIMITS} from '../../domain/plan/access';
 import type {Routine} from '../../domain/routine/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommitAction} from '../../hooks/useCommitAction';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import {usePlan} from '../../hooks/usePlan';
-import {useAppSelector} from '../../hooks/useStore';
 import {
   FLOATING_BUTTON_CLEARANCE,
   MAX_CONTENT_WIDTH,
@@ -34,7 +34,7 @@ export function RoutinesScreen(): ReactElement {
   const {isPro, requireQuota} = usePlan();
   const commitAction = useCommitAction();
   const confirmAndDelete = useDeleteRoutine();
-  const routinesById = useAppSelector(state => state.routines);
+  const routinesById = useFocusedSelector(state => state.routines);
   const routines = useMemo(
     () => orderBy(Object.values(routinesById), 'updatedAt', 'desc'),
     [routinesById],

@@ -1,10 +1,7 @@
 import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
-import {
-  MAX_TRACK_COUNT,
-  type Routine,
-  type TimeSpan,
-} from '../../domain/routine/types';
+import type {TimeRange} from '../../domain/clock/types';
+import {MAX_TRACK_COUNT, type Routine} from '../../domain/routine/types';
 import {usePalette} from '../../hooks/usePalette';
 
 const VIEW_WIDTH = 320;
@@ -24,7 +21,7 @@ export function TimelineMiniature({
   const tracksHeight = trackNames.length * ROW_HEIGHT;
   const height = tracksHeight + CUE_SIZE;
 
-  function drawBar({startMs, endMs}: TimeSpan, track: number): string {
+  function drawBar({startMs, endMs}: TimeRange, track: number): string {
     const fullWidth = (endMs - startMs) * scale;
     const width = Math.max(fullWidth - CLIP_GAP, fullWidth / 2);
     return `M${startMs * scale} ${(track + 0.5) * ROW_HEIGHT}h${width}`;

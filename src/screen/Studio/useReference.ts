@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import type {CountSection} from '../../domain/count/types';
 import type {Move} from '../../domain/move/types';
 import type {Routine} from '../../domain/routine/types';
-import {useAppSelector} from '../../hooks/useStore';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import type {RootStackParams} from '../../utils/routes';
 import {
   getMoveRange,
@@ -32,11 +32,11 @@ export function useReference(
   {refType, refId}: RootStackParams['Studio'],
   queue: SetQueue | null,
 ): Reference | null {
-  const routine = useAppSelector(state =>
+  const routine = useFocusedSelector(state =>
     refType === 'routine' ? state.routines[refId] : undefined,
   );
   const moveId = refType === 'move' ? refId : queue?.moveId;
-  const move = useAppSelector(state =>
+  const move = useFocusedSelector(state =>
     moveId ? state.moves[moveId] : undefined,
   );
 

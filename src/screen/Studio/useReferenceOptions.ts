@@ -5,7 +5,7 @@ import {formatDuration} from '../../domain/formatDuration';
 import {filterMoves, sortMoves} from '../../domain/move/searchMoves';
 import {toSearchText} from '../../domain/move/searchText';
 import type {ReferenceType} from '../../domain/progress/practice';
-import {useAppSelector} from '../../hooks/useStore';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import type {MoveCoverProps} from '../../widgets/MoveCover/MoveCover';
 import {formatMoveDetails} from '../../widgets/MovePicker';
 
@@ -33,9 +33,9 @@ export function useReferenceOptions(
   query: string,
 ): ReferenceOption[] {
   const {t} = useTranslation();
-  const moves = useAppSelector(state => state.moves);
-  const sets = useAppSelector(state => state.sets);
-  const routines = useAppSelector(state => state.routines);
+  const moves = useFocusedSelector(state => state.moves);
+  const sets = useFocusedSelector(state => state.sets);
+  const routines = useFocusedSelector(state => state.routines);
 
   return useMemo(() => {
     switch (refType) {

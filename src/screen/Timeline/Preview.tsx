@@ -112,6 +112,7 @@ export function Preview({
           <BeatDetectionStatus
             ownerType="routine"
             ownerId={routine.id}
+            isSuccessTransient={isFocused}
             onAccept={onAcceptCounts}
           />
         )}

@@ -22,10 +22,13 @@ import {TransportBar} from './TransportBar';
 import {useRoutineEditor} from './useRoutineEditor';
 import {useSelection} from './useSelection';
 
+/** With larger text, a labelled header button leaves no room for the title. */
+const MAX_LABELED_ACTION_FONT_SCALE = 1.3;
+
 export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {width, height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const isLandscape = width > height;
   const playback = usePlayback({
     source: getRoutineSource(routine),
@@ -67,6 +70,11 @@ export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
     setOpenMenu(undefined);
   }
 
+  const practiseProps = {
+    label: t('common.practise'),
+    onPress: () =>
+      navigation.navigate('Studio', {refType: 'routine', refId: routine.id}),
+  };
   return (
     <ScreenFrame
       layout="stage"
@@ -75,16 +83,15 @@ export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
       onBack={navigation.goBack}
       actions={
         <>
-          <Button
-            isCompact
-            label={t('common.practise')}
-            onPress={() =>
-              navigation.navigate('Studio', {
-                refType: 'routine',
-                refId: routine.id,
-              })
-            }
-          />
+          {fontScale > MAX_LABELED_ACTION_FONT_SCALE ? (
+            <IconButton
+              variant="primary"
+              icon="dance-ballroom"
+              {...practiseProps}
+            />
+          ) : (
+            <Button isCompact {...practiseProps} />
+          )}
           <IconButton
             icon="dots-vertical"
             label={t('common.more')}

@@ -2,14 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
 import {ScreenFrame} from '../../components';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import type {ScreenProps} from '../../utils/routes';
 import {TimelineEditor} from './TimelineEditor';
 
 export function TimelineScreen({route}: ScreenProps<'Timeline'>): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const routine = useAppSelector(
+  const routine = useFocusedSelector(
     state => state.routines[route.params.routineId],
   );
   const isDeleted = routine === undefined;

@@ -57,23 +57,28 @@ export function useRoutineEditor(routine: Routine): RoutineEditor {
     latestRef.current = {routine, applyEdit};
   });
 
+  const getRoutine = useCallback(
+    () => store.getState().routines[routine.id] ?? latestRef.current.routine,
+    [routine.id, store],
+  );
+
   const editRoutine = useCallback<EditRoutine>(
     edit => {
-      const latest = latestRef.current;
-      const result = edit(latest.routine);
+      const storedRoutine = getRoutine();
+      const result = edit(storedRoutine);
       if (!result.ok) {
         showToast('error', t(`timeline.violation.${result.reason}`));
-      } else if (!isEqual(result.routine, latest.routine)) {
-        latest.applyEdit(result.routine);
+      } else if (!isEqual(result.routine, storedRoutine)) {
+        latestRef.current.applyEdit(result.routine, storedRoutine);
       }
       return result;
     },
-    [t],
+    [getRoutine, t],
   );
 
   return {
     editRoutine,
-    getRoutine: () => latestRef.current.routine,
+    getRoutine,
     canUndo: past.length > 0,
     canRedo: future.length > 0,
     undo,

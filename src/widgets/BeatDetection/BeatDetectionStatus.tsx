@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Button, ProgressBar} from '../../components';
@@ -15,11 +15,15 @@ import {describeTempos} from './describeTempos';
 import {StatusCard} from './StatusCard';
 import {useDetectionStatus} from './useDetectionStatus';
 
+const SUCCESS_DISPLAY_MS = 6000;
+
 interface BeatDetectionStatusProps extends CountOwner {
   /** Replaces the direct write, for a screen with an undo history. */
   onAccept?(counts: Counts): void;
   /** Omits "Tap it in", which opens the count editor. */
   isTapButtonHidden?: boolean;
+  /** Dismisses a success after a timeout, for a card that covers other content. */
+  isSuccessTransient?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +31,7 @@ interface BeatDetectionStatusProps extends CountOwner {
 export function BeatDetectionStatus({
   onAccept,
   isTapButtonHidden = false,
+  isSuccessTransient = false,
   style,
   ...owner
 }: BeatDetectionStatusProps): ReactElement | null {
@@ -41,6 +46,16 @@ export function BeatDetectionStatus({
   function clearStatus(): void {
     dispatch(clearBeatDetection(owner));
   }
+
+  const shouldDismiss = isSuccessTransient && status?.phase === 'applied';
+  const dismissSuccess = useEffectEvent(clearStatus);
+  useEffect(() => {
+    if (!shouldDismiss) {
+      return undefined;
+    }
+    const timer = setTimeout(() => dismissSuccess(), SUCCESS_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [shouldDismiss]);
 
   function acceptSections(sections: Counts['sections']): void {
     const counts: Counts = {sections, countSource: 'detected'};

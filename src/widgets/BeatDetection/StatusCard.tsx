@@ -34,7 +34,11 @@ export function StatusCard({
     <View testID="beat-detection" style={[styles.card, style]}>
       <Icon name={icon} tone={tone} />
       <View style={styles.content}>
-        <AppText role="status" aria-live="polite" style={styles.message}>
+        <AppText
+          role="status"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}>
           {message}
         </AppText>
         {children}

@@ -1,18 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {
   sortNewestFirst,
   type PracticeSession,
 } from '../../domain/progress/practice';
-import {useAppSelector} from '../../hooks/useStore';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 
 /** All practices, newest first. A covered screen ignores the Studio's checkpoints. */
 export function usePractices(): PracticeSession[] {
-  const isFocused = useIsFocused();
-  const practicesById = useAppSelector(
-    state => state.practices,
-    (previous, next) => !isFocused || previous === next,
-  );
+  const practicesById = useFocusedSelector(state => state.practices);
   return useMemo(
     () => sortNewestFirst(Object.values(practicesById)),
     [practicesById],

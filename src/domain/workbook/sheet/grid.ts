@@ -1,17 +1,18 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import type {TimeRange} from '../../clock/types';
 import {getBeatPosition, getStepTimeMs} from '../../count/beatMath';
 import {SUBDIVISION_SYLLABLES} from '../../count/countAt';
 import {getSectionEndMs, listEights} from '../../count/eights';
 import {snapToCount} from '../../count/snapToCount';
 import type {CountSection, Eight} from '../../count/types';
-import type {Routine, TimeSpan} from '../../routine/types';
+import type {Routine} from '../../routine/types';
 import {findStartedIndex} from './findStartedIndex';
 
 export type RoutineTiming = Pick<Routine, 'sections' | 'musicDurationMs'>;
 
-export interface SheetRow extends TimeSpan {
+export interface SheetRow extends TimeRange {
   index: number;
   section: CountSection;
   sectionIndex: number;

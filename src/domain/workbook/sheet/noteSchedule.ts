@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import type {CountNote, TimeSpan} from '../../routine/types';
+import type {TimeRange} from '../../clock/types';
+import type {CountNote} from '../../routine/types';
 import type {SheetGrid} from './grid';
 import {listWrittenNotes, type PositionedNote} from './notes';
 
@@ -8,7 +9,7 @@ import {listWrittenNotes, type PositionedNote} from './notes';
 const MIN_DISPLAY_DURATION_MS = 1500;
 
 /** The text of the notes on one step, and the span in which it is current. */
-export interface ScheduledNote extends TimeSpan {
+export interface ScheduledNote extends TimeRange {
   text: string;
 }
 

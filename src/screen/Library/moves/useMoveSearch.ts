@@ -8,7 +8,7 @@ import {
 } from '../../../domain/move/searchMoves';
 import {listLibraryTags} from '../../../domain/move/tags';
 import type {Move} from '../../../domain/move/types';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 
 export interface MoveSearch {
   matches: readonly Move[];
@@ -22,7 +22,7 @@ export interface MoveSearch {
 }
 
 export function useMoveSearch(): MoveSearch {
-  const movesById = useAppSelector(state => state.moves);
+  const movesById = useFocusedSelector(state => state.moves);
   const [filter, setFilter] = useState(EMPTY_MOVE_FILTER);
   const [sortOrder, setSortOrder] = useState<MoveSortOrder>('newest');
 

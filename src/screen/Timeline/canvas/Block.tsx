@@ -6,8 +6,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {Touchable, type Tone} from '../../../components';
+import type {TimeRange} from '../../../domain/clock/types';
 import type {Move} from '../../../domain/move/types';
-import type {TimeSpan} from '../../../domain/routine/types';
 import {RADIUS} from '../../../utils/sizes';
 import {MoveCover} from '../../../widgets/MoveCover';
 import {CanvasText} from './CanvasText';
@@ -26,14 +26,17 @@ const DETAIL_LEVELS = [
 type BlockDetail = (typeof DETAIL_LEVELS)[number]['detail'] | 'none';
 
 /** A block takes this instead of the zoom, so most zoom steps do not render it. */
-export function getBlockDetail(span: TimeSpan, zoomLevel: number): BlockDetail {
+export function getBlockDetail(
+  span: TimeRange,
+  zoomLevel: number,
+): BlockDetail {
   const width = getSpanWidth(span, zoomLevel);
   return (
     DETAIL_LEVELS.find(({minWidth}) => width >= minWidth)?.detail ?? 'none'
   );
 }
 
-interface StickyLabelProps extends TimeSpan {
+interface StickyLabelProps extends TimeRange {
   axis: TimeAxis;
   style: ViewStyle;
   children: ReactNode;
@@ -77,7 +80,7 @@ export interface BlockPlacement {
   axis: TimeAxis;
 }
 
-interface BlockProps extends TimeSpan, BlockPlacement {
+interface BlockProps extends TimeRange, BlockPlacement {
   top: number;
   height: number;
   color: string;

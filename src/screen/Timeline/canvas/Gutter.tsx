@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Touchable, type IconName} from '../../../components';
@@ -42,7 +42,7 @@ interface GutterProps {
   onPressTrack(track: number): void;
 }
 
-export function Gutter({
+export const Gutter = memo(function GutterView({
   trackNames,
   activeTrack,
   onPressMusic,
@@ -81,7 +81,7 @@ export function Gutter({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   gutter: {width: GUTTER_WIDTH, backgroundColor: palette.surface},

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {selectIsPro} from '../../../core/slices/entitlement.slice';
@@ -17,7 +17,7 @@ interface LaneBackgroundsProps {
 }
 
 /** The rows' dividers, and a hint in each empty row. */
-export function LaneBackgrounds({
+export const LaneBackgrounds = memo(function LaneBackgroundsView({
   routine,
   onPressLane,
 }: LaneBackgroundsProps): ReactElement {
@@ -62,7 +62,7 @@ export function LaneBackgrounds({
       ))}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   row: {

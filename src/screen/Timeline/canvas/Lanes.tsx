@@ -2,6 +2,7 @@ import {useCallback, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import type {TimeRange} from '../../../domain/clock/types';
 import {getSectionEndMs} from '../../../domain/count/eights';
 import {getTrackName} from '../../../domain/routine/labels';
 import {
@@ -9,7 +10,7 @@ import {
   getCueItem,
   type LaneItem,
 } from '../../../domain/routine/laneItems';
-import type {Routine, TimeSpan} from '../../../domain/routine/types';
+import type {Routine} from '../../../domain/routine/types';
 import {doSpansOverlap} from '../../../domain/routine/validateTimeline';
 import {getBlockDetail, type BlockPlacement} from './Block';
 import {DragReadout} from './DragReadout';
@@ -98,12 +99,16 @@ export function Lanes({
     (itemId: string) => claimPress() && onSelectItem(itemId),
     [claimPress, onSelectItem],
   );
+  const pressLane = useCallback(
+    (lane: number) => claimPress() && onPressLane(lane),
+    [claimPress, onPressLane],
+  );
   const pressSection = useCallback(
     (startMs: number) => claimPress() && onPressSection(startMs),
     [claimPress, onPressSection],
   );
 
-  function getPlacement({startMs, endMs}: TimeSpan): BlockPlacement {
+  function getPlacement({startMs, endMs}: TimeRange): BlockPlacement {
     return {
       mountedStartMs: Math.max(startMs, renderWindow.startMs),
       mountedEndMs: Math.min(endMs, renderWindow.endMs),
@@ -115,10 +120,7 @@ export function Lanes({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.lanes}>
-        <LaneBackgrounds
-          routine={routine}
-          onPressLane={lane => claimPress() && onPressLane(lane)}
-        />
+        <LaneBackgrounds routine={routine} onPressLane={pressLane} />
         <TimeLayer axis={axis}>
           {sections.map((section, index) => {
             const endMs = getSectionEndMs(sections, index, musicDurationMs);

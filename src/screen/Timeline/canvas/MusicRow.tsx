@@ -5,14 +5,14 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import type {TimeSpan} from '../../../domain/routine/types';
+import type {TimeRange} from '../../../domain/clock/types';
 import {usePalette} from '../../../hooks/usePalette';
 import {useWaveformPeaks, Waveform} from '../../../widgets/Waveform';
 import {LANE_INSET, MUSIC_ROW_HEIGHT, SECTION_ROW_HEIGHT} from './layout';
 import {getSpanStyle, getSpanWidth} from './TimeLayer';
 import type {RenderWindow} from './useRenderWindow';
 
-interface WaveformTileProps extends TimeSpan {
+interface WaveformTileProps extends TimeRange {
   peaks: ComponentProps<typeof Waveform>['peaks'];
   zoomLevel: number;
   zoom: SharedValue<number>;

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import type {TimeSpan} from '../../../domain/routine/types';
+import type {TimeRange} from '../../../domain/clock/types';
 import type {TimeAxis} from './useRenderWindow';
 
 /** Positions a direct child of `TimeLayer`. */
-export function getSpanStyle({startMs, endMs}: TimeSpan): ViewStyle {
+export function getSpanStyle({startMs, endMs}: TimeRange): ViewStyle {
   return {
     position: 'absolute',
     left: `${startMs / 10}%`,
@@ -13,7 +13,7 @@ export function getSpanStyle({startMs, endMs}: TimeSpan): ViewStyle {
   };
 }
 
-export function getSpanWidth(span: TimeSpan, zoom: number): number {
+export function getSpanWidth(span: TimeRange, zoom: number): number {
   return ((span.endMs - span.startMs) / 1000) * zoom;
 }
 

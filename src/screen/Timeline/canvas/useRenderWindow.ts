@@ -6,7 +6,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {TimeSpan} from '../../../domain/routine/types';
+import type {TimeRange} from '../../../domain/clock/types';
 import {DEFAULT_ZOOM, type Viewport} from './useViewport';
 
 export const TILE_WIDTH = 240;
@@ -22,7 +22,7 @@ export interface TimeAxis {
 }
 
 /** The span to mount: the viewport and at least one tile on each side. */
-export interface RenderWindow extends TimeSpan {
+export interface RenderWindow extends TimeRange {
   /** The zoom, rounded down to a power of two. It selects the level of detail. */
   zoomLevel: number;
   tileMs: number;
