@@ -1,7 +1,7 @@
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
-import {createSection} from '../../src/domain/count/section';
 import {buildMove, buildRoutine} from '../support/records';
+import {buildCue} from '../support/timelineRecords';
 import {findAccessibilityViolations} from './support/accessibility';
 import {
   getButton,
@@ -21,7 +21,6 @@ import {
   CAMERA_OFF_ACTION,
   openStudio,
   readMediaPositionMs,
-  tapScrubber,
 } from './support/studio';
 import {expect, test} from './support/test';
 
@@ -49,7 +48,6 @@ async function openSongCounts(page, fields = {}) {
     files: {'media/song.m4a': 'music-120-90.m4a'},
   });
   await openRoutineCounts(page, routine.name);
-  return async () => (await readStoredState(page)).routines[routine.id];
 }
 
 test('tapping along to slowed video sets its real tempo and its 1', async ({
@@ -102,60 +100,13 @@ test('a clip without sound says so, and its draft takes a typed tempo', async ({
   await expect(getField(page, /BPM/)).toHaveValue('96');
 });
 
-test('found counts replace manual ones only on request, and can be undone', async ({
-  page,
-}) => {
-  const manualCounts = {
-    countSource: 'manual',
-    sections: [createSection({bpm: 77})],
-  };
-  const readRoutine = await openSongCounts(page, manualCounts);
+test('a conflict notice fits on a small screen', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openSongCounts(page, {cues: [buildCue({atMs: 29_995})]});
 
-  await getButton(page, 'Find the beat').click();
-  await getButton(page, 'Replace my counts').waitFor();
-  expect(await readRoutine()).toMatchObject(manualCounts);
+  await getButton(page, /Later/).click();
 
-  await getButton(page, 'Replace my counts').click();
-  await expect.poll(readRoutine).toMatchObject({countSource: 'detected'});
-
-  await getButton(page, 'Undo').click();
-  await expect.poll(readRoutine).toMatchObject(manualCounts);
-});
-
-test('a correction that would push a cue past the music offers to leave it in time', async ({
-  page,
-}) => {
-  const cues = [
-    {id: 'cue', atMs: 29_000, preset: 'turn', text: '', durationMs: 500},
-  ];
-  const readRoutine = await openSongCounts(page, {cues});
-
-  await typeBpm(page, '112,5');
-  await expect(getVisibleText(page, /A cue must fall between/)).toBeVisible();
-  await getButton(page, 'Leave them in time').click();
-
-  await expect
-    .poll(readRoutine)
-    .toMatchObject({sections: [{bpm: 112.5}], cues});
-});
-
-test('a section is added at the playhead, then named, moved and given a tempo', async ({
-  page,
-}) => {
-  const readRoutine = await openSongCounts(page);
-  await page.getByRole('tab', {name: 'Sections'}).click();
-  await tapScrubber(page, 0.5);
-
-  await getButton(page, 'Add section').click();
-  await getButton(page, 'Edit Section 2').click();
-  await page.getByRole('textbox', {name: 'Name'}).fill('Chorus');
-  await page.getByRole('textbox', {name: 'Starts at'}).fill('0:08');
-  await page.getByRole('textbox', {name: 'BPM'}).fill('90');
-  await getButton(page, 'Save').click();
-
-  await expect.poll(readRoutine).toMatchObject({
-    sections: [{bpm: 120}, {name: 'Chorus', startMs: 8000, bpm: 90}],
-  });
+  await expect(getButton(page, 'Cancel')).toBeInViewport({ratio: 0.9});
 });
 
 test('dragging the waveform to the left seeks forward', async ({page}) => {

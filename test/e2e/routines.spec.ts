@@ -47,22 +47,6 @@ test('a new routine takes its name and counts from the chosen music', async ({
     .toMatchObject({name: 'music-120-90', countSource: 'detected'});
 });
 
-test('a file that is not music is refused, and the form can still be saved', async ({
-  page,
-}) => {
-  await openNewRoutineForm(page);
-  await page.getByLabel('Name', {exact: true}).fill('Solo');
-
-  await chooseMusic(page, 'photo.jpg');
-  await expect(page.getByRole('alert')).toContainText("This file isn't music");
-  await page.getByLabel('Length without music').fill('1:30');
-  await getButton(page, 'Create routine').click();
-
-  await expect
-    .poll(() => readStoredRoutine(page))
-    .toMatchObject({name: 'Solo', musicDurationMs: 90_000});
-});
-
 test('undo restores the file and the choreography that shorter music replaced', async ({
   page,
 }) => {
@@ -87,18 +71,4 @@ test('undo restores the file and the choreography that shorter music replaced', 
   await expect
     .poll(() => listStoredFiles(page, 'media'))
     .toEqual(['media/song.m4a']);
-});
-
-test('deleting a routine from its timeline returns to the list and frees its music', async ({
-  page,
-}) => {
-  await launchApp(page, seed);
-  await openTimeline(page, routine.name);
-
-  await getButton(page, 'More').click();
-  await getButton(page, 'Delete routine').click();
-  await getButton(page, 'Delete').click();
-
-  await expect(getVisibleText(page, 'Build your first routine')).toBeVisible();
-  await expect.poll(() => listStoredFiles(page, 'media')).toEqual([]);
 });

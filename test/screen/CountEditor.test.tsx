@@ -1,15 +1,16 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openLibrary} from '../../src/core/persistence/openLibrary';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
+import {createSection} from '../../src/domain/count/section';
+import {createDrumTrack} from '../core/beat/support';
+import {createSpeech} from '../domain/beat/signals';
+import {pressButton, typeText} from '../support/interactions';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {createTestServices} from '../support/services';
 
 const MUSIC_PATH = 'media/song.wav';
+const DETECTION_WAIT = {timeout: 30_000};
 const buildCue = atMs => ({
   id: 'cue',
   atMs,
@@ -18,13 +19,15 @@ const buildCue = atMs => ({
   durationMs: 1500,
 });
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
+function createServicesWithSound(samples) {
+  const services = createTestServices();
+  services.audioDecoder.decodeChannels.mockResolvedValue([samples]);
+  return services;
 }
 
-async function openCountEditor(fields = {}) {
+async function openCountEditor(fields = {}, services = createTestServices()) {
   const routine = buildRoutine(fields);
-  const services = await renderApp({actions: [saveRoutine(routine)]});
+  await renderApp({actions: [saveRoutine(routine)], services});
   await services.files.copyFromUri(
     services.mediaPicker.createPickedFile('music-short.wav').uri,
     MUSIC_PATH,
@@ -98,6 +101,112 @@ test('cancelling a conflicting nudge changes nothing', async () => {
 
   expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
   await expectStoredRoutine({sections: [{startMs: 0}], cues});
+});
+
+test('a conflicting correction can leave the cues in time', async () => {
+  const cues = [buildCue(59_000)];
+  const expectStoredRoutine = await openCountEditor({
+    musicPath: MUSIC_PATH,
+    cues,
+  });
+
+  await pressButton('120 BPM');
+  await typeText('BPM', '112,5');
+  await pressButton('Save');
+  await pressButton('Leave them in time');
+
+  await expectStoredRoutine({sections: [{bpm: 112.5}], cues});
+});
+
+test('a section can be named, moved and given a tempo', async () => {
+  const expectStoredRoutine = await openCountEditor({
+    musicPath: MUSIC_PATH,
+    sections: [createSection(), createSection({startMs: 16_000})],
+  });
+  fireEvent.press(screen.getByRole('tab', {name: 'Sections'}));
+
+  await pressButton('Edit Section 2');
+  await typeText('Name', 'Chorus');
+  await typeText('Starts at', '0:08');
+  await typeText('BPM', '90');
+  await pressButton('Save');
+
+  await expectStoredRoutine({
+    sections: [{bpm: 120}, {name: 'Chorus', startMs: 8000, bpm: 90}],
+  });
+});
+
+describe('the timeline under the editor', () => {
+  const querySection = bpm =>
+    screen.queryByLabelText(`Count section at 0:00: ${bpm} BPM`, {
+      includeHiddenElements: true,
+    });
+
+  test('does not render an edit', async () => {
+    await openCountEditor();
+
+    await pressButton(/Half/);
+
+    expect(querySection(120)).not.toBeNull();
+  });
+
+  test('displays the edit once it is uncovered', async () => {
+    await openCountEditor();
+    await pressButton(/Half/);
+
+    await pressButton('Back');
+
+    expect(querySection(60)).not.toBeNull();
+  });
+});
+
+describe('counts that were found after manual ones', () => {
+  const manualCounts = {
+    countSource: 'manual',
+    sections: [createSection({bpm: 77})],
+  };
+
+  async function replaceManualCounts() {
+    const expectStoredRoutine = await openCountEditor(
+      {musicPath: MUSIC_PATH, ...manualCounts},
+      createServicesWithSound(createDrumTrack()),
+    );
+    await pressButton('Find the beat');
+    await screen.findByText(/Replace the counts you set/, {}, DETECTION_WAIT);
+    await pressButton('Replace my counts');
+    return expectStoredRoutine;
+  }
+
+  test('replace them on request', async () => {
+    const expectStoredRoutine = await replaceManualCounts();
+
+    await expectStoredRoutine({countSource: 'detected'});
+  });
+
+  test('can be undone', async () => {
+    const expectStoredRoutine = await replaceManualCounts();
+
+    await pressButton('Undo');
+
+    await expectStoredRoutine(manualCounts);
+  });
+});
+
+test('speech says so and offers tapping', async () => {
+  await openCountEditor(
+    {musicPath: MUSIC_PATH},
+    createServicesWithSound(createSpeech(5, 2)),
+  );
+
+  await pressButton('Find the beat');
+
+  expect(
+    await screen.findByText(
+      /perhaps only talking\. Tap along/,
+      {},
+      DETECTION_WAIT,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('silent music says so and offers tapping', async () => {

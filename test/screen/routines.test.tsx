@@ -1,29 +1,33 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
+import {
+  chooseSheetAction,
+  pressButton,
+  typeText,
+} from '../support/interactions';
 import {buildMove, buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {createTestServices} from '../support/services';
+import {createSubscription} from '../support/services/billing';
 import {buildClip} from '../support/timelineRecords';
 
 const move = buildMove({videoPath: 'media/shuffle.mp4', durationMs: 4000});
 const routine = buildRoutine({clips: [buildClip({moveId: move.id})]});
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
-
-async function openRoutines(routines) {
+async function openRoutines(routines, services = createTestServices()) {
   await renderApp({
+    services,
     actions: [saveMove(move), ...routines.map(record => saveRoutine(record))],
   });
   fireEvent.press(screen.getByRole('tab', {name: 'Routines'}));
 }
 
-async function openTimeline() {
-  await openRoutines([routine]);
+async function openTimeline(fields = {}, services = createTestServices()) {
+  await openRoutines([{...routine, ...fields}], services);
   await pressButton(routine.name);
+  return services;
 }
 
 test('a fourth free routine opens the Paywall instead of the form', async () => {
@@ -70,7 +74,104 @@ test('a clip player is muted and leaves audio focus to the music', async () => {
 
   expect(video.props).toMatchObject({
     muted: true,
+    selectedAudioTrack: {type: 'disabled'},
     disableFocus: true,
     disableAudioSessionManagement: true,
   });
+});
+
+test('a clip whose video fails displays a card', async () => {
+  await openTimeline();
+
+  fireEvent(
+    await screen.findByTestId('clip-video', {includeHiddenElements: true}),
+    'error',
+  );
+
+  expect(screen.getByText("This video can't be played")).toBeOnTheScreen();
+});
+
+test('an overlap is refused with its reason', async () => {
+  await openTimeline({
+    clips: [
+      buildClip({moveId: move.id, endMs: 4000}),
+      buildClip({moveId: move.id, startMs: 4000, endMs: 8000}),
+    ],
+  });
+
+  await pressButton('Shuffle, Track 1, Eight 1 · 1, 8 counts');
+  await pressButton('One count longer');
+
+  expect(await screen.findByText(/same track can't overlap/)).toBeOnTheScreen();
+});
+
+test('a cue beyond the music is refused with its reason', async () => {
+  const services = createTestServices();
+  services.billing.appStore.subscription = createSubscription('annual');
+  await openTimeline({}, services);
+
+  await pressButton('Add cue');
+  await typeText('Time', '1:05');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(/start and end of the music/),
+  ).toBeOnTheScreen();
+});
+
+test('a count section is added with a start time and BPM', async () => {
+  await openTimeline();
+
+  await pressButton('Add count section');
+  await typeText('Start time', '0:08');
+  await typeText('BPM', '90');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', {name: 'Count section at 0:08: 90 BPM'}),
+  ).toBeOnTheScreen();
+});
+
+test('a file that is not music is refused in the form', async () => {
+  const services = createTestServices();
+  const {pickDocument, createPickedFile} = services.mediaPicker;
+  pickDocument.mockResolvedValue(createPickedFile('photo.jpg'));
+  await openRoutines([routine], services);
+
+  await pressButton('New routine');
+  await pressButton(/^Choose music/);
+
+  expect(await screen.findByText(/This file isn't music/)).toBeOnTheScreen();
+});
+
+test('music that arrives under the count editor keeps the edited counts', async () => {
+  const {mediaPicker} = await openTimeline({musicDurationMs: 5000});
+  let resolvePick;
+  mediaPicker.pickDocument.mockReturnValue(
+    new Promise(resolve => {
+      resolvePick = resolve;
+    }),
+  );
+  await pressButton('Music');
+  await chooseSheetAction(/^Choose music/);
+  await pressButton('Counts');
+  await pressButton(/Double/);
+
+  resolvePick(mediaPicker.createPickedFile('music-short.wav'));
+  await screen.findByText(/This recording is silent/, {}, {timeout: 30_000});
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('button', {name: 'Count section at 0:00: 240 BPM'}),
+  ).toBeOnTheScreen();
+});
+
+test('deleting a routine from its timeline returns to the list', async () => {
+  await openTimeline();
+
+  await pressButton('More');
+  await chooseSheetAction('Delete routine');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Build your first routine')).toBeOnTheScreen();
 });

@@ -1,12 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {createSection} from '../../src/domain/count/section';
+import {pressButton} from '../support/interactions';
 import {buildMove} from '../support/records';
 import {renderApp} from '../support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openStudio(overrides = {}) {
   const move = buildMove({
@@ -64,6 +61,33 @@ test('a missing file is named as the cause of a player error', async () => {
 
   expect(
     await screen.findByText('The file is missing from this phone'),
+  ).toBeOnTheScreen();
+});
+
+test('a clip that loads without a picture names its format as the cause', async () => {
+  await openStudio();
+
+  fireEvent(
+    screen.getByTestId('clock-video', {includeHiddenElements: true}),
+    'load',
+    {duration: 16, naturalSize: {width: 0, height: 0}},
+  );
+
+  expect(
+    screen.getByText("This phone can't play this format"),
+  ).toBeOnTheScreen();
+});
+
+test('a page link runs the count without a player', async () => {
+  await openStudio({
+    videoPath: undefined,
+    linkUrl: 'https://www.youtube.com/watch?v=abcdefghijk',
+  });
+
+  await pressButton('Play');
+
+  expect(
+    await screen.findByRole('timer', {name: /Count [2-8]/}, {timeout: 10_000}),
   ).toBeOnTheScreen();
 });
 
