@@ -26,7 +26,7 @@ export const packages = {
     explanation:
       'Anyone with Eightbook can open this for free. Videos and photos go without their location.',
     trimmed:
-      'What you trimmed away stays on this phone, except for a silent moment at the edges of the trim, usually under two seconds.',
+      'What you trimmed away stays on this phone, apart from a little silent video at the edges. At the start, that can be a few seconds.',
     omittedPictures_one: "{{count}} picture couldn't be read and is left out.",
     omittedPictures_other:
       "{{count}} pictures couldn't be read and are left out.",

@@ -85,6 +85,19 @@ function stageMoves(
   };
 }
 
+/** A set that uses a move's cover gets that cover's replacement too. */
+function replaceMoves(items: PackageItems, cutMoves: Move[]): PackageItems {
+  const sets = items.sets.map(set => {
+    const moveIndex = items.moves.findIndex(
+      ({coverPath}) => coverPath && coverPath === set.coverPath,
+    );
+    return moveIndex < 0
+      ? set
+      : {...set, coverPath: cutMoves[moveIndex].coverPath};
+  });
+  return {...items, sets, moves: cutMoves};
+}
+
 /** Writes shareable copies of the videos and pictures of `items` to `directory`. */
 export function stageItems(
   items: PackageItems,
@@ -96,7 +109,7 @@ export function stageItems(
     const moves = await dispatch(
       stageMoves(items.moves, directory, reportProgress),
     );
-    const cutItems = {...items, moves};
+    const cutItems = replaceMoves(items, moves);
 
     const shareablePaths = new Map(
       compact([

@@ -1,5 +1,6 @@
 import round from 'lodash/round';
 import size from 'lodash/size';
+import moment from 'moment';
 import {
   array,
   boolean,
@@ -61,8 +62,7 @@ const idSchema = string()
 const nameSchema = string().required().matches(/\S/).max(MAX_NAME_LENGTH);
 const timestampSchema = string()
   .required()
-  .datetime()
-  .test('date', text => !Number.isNaN(Date.parse(text)));
+  .test('iso8601', text => moment(text, moment.ISO_8601, true).isValid());
 /** A link may start later than the longest stored video. */
 const linkTimeSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 const timeSchema = number().integer().min(0).max(MAX_MEDIA_DURATION_MS);

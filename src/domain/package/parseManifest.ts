@@ -1,14 +1,14 @@
 import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import type {CountSection} from '../count/types';
-import {readLink} from '../link/readLink';
+import {parseLinkUrl, readLink} from '../link/readLink';
 import {normalizeName} from '../move/moveName';
 import {normalizeTag} from '../move/tags';
 import type {Move} from '../move/types';
 import type {Routine} from '../routine/types';
 import {validateTimeline} from '../routine/validateTimeline';
 import {cleanWorkbookHtml} from '../workbook/cleanWorkbookHtml';
-import {MAX_WORKBOOK_LENGTH} from '../workbook/notes/markup';
+import {fitsWorkbookLimit} from '../workbook/notes/markup';
 import type {Workbook} from '../workbook/types';
 import {PACKAGE_VERSION, type Manifest, type PackageItems} from './format';
 import {manifestSchema} from './manifestSchema';
@@ -75,9 +75,14 @@ function assertValidReferences(items: PackageItems): void {
   );
 }
 
+/** `readLink` alone would drop final punctuation that belongs to the URL. */
+function parseStoredLink(linkUrl = ''): string | undefined {
+  return readLink(linkUrl) ? parseLinkUrl(linkUrl)?.url : undefined;
+}
+
 function parseMove(move: Move): Move {
   const {videoPath, durationMs, inMs, outMs = durationMs ?? Infinity} = move;
-  const linkUrl = readLink(move.linkUrl ?? '')?.url;
+  const linkUrl = parseStoredLink(move.linkUrl);
   assertValid(
     move.sourceType === 'link'
       ? linkUrl && !videoPath
@@ -95,8 +100,8 @@ function parseMove(move: Move): Move {
 function parseWorkbook(workbook: Workbook): Workbook {
   const html = cleanWorkbookHtml(workbook.html);
   assertValid(
-    html.length <= MAX_WORKBOOK_LENGTH,
-    `the cleaned html has ${html.length} characters`,
+    fitsWorkbookLimit(html),
+    'the cleaned html exceeds MAX_WORKBOOK_LENGTH',
   );
   return {...workbook, html};
 }

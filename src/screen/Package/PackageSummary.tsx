@@ -62,7 +62,8 @@ export function PackageSummary({
   const coverItem = [...sets, ...moves].find(item => item.coverPath);
 
   return (
-    <Card>
+    // Focusable, so that a keyboard can scroll a page that has no other control.
+    <Card tabIndex={0}>
       <View style={styles.row}>
         <MoveCover move={coverItem ?? mainItem} style={styles.cover} />
         <View style={styles.text}>
