@@ -4,6 +4,16 @@ import type {BrowserFiles} from './files';
 
 /** Chromium rounds seek times down, which can select the previous frame. */
 const SEEK_OFFSET_MS = 0.5;
+/** A hidden tab or a missing decoder never presents a frame. */
+const FRAME_TIMEOUT_MS = 1000;
+
+/** Chromium can fire `seeked` while the previous frame is still the one drawn. */
+function waitForFrame(video: HTMLVideoElement): Promise<unknown> {
+  return new Promise(resolve => {
+    video.requestVideoFrameCallback(resolve);
+    setTimeout(resolve, FRAME_TIMEOUT_MS);
+  });
+}
 
 function waitForEvent(video: HTMLVideoElement, type: string): Promise<Event> {
   return new Promise((resolve, reject) => {
@@ -26,13 +36,16 @@ export function createBrowserVideoInspector(
       video.preload = 'auto';
       video.src = files.getUri(videoPath);
       try {
-        await waitForEvent(video, 'loadeddata');
+        await Promise.all([
+          waitForEvent(video, 'loadeddata'),
+          waitForFrame(video),
+        ]);
         // Chromium reports no error when it can decode only the sound.
         if (video.videoWidth === 0) {
           throw new Error(`No decoder for the video track of ${videoPath}`);
         }
         video.currentTime = (atMs + SEEK_OFFSET_MS) / 1000;
-        await waitForEvent(video, 'seeked');
+        await Promise.all([waitForEvent(video, 'seeked'), waitForFrame(video)]);
         await files.writeBlob(targetPath, await encodeJpeg(video, maxEdgePx));
       } finally {
         video.removeAttribute('src');
