@@ -41,6 +41,14 @@ export function buildSet(overrides: Partial<MoveSet> = {}): MoveSet {
   };
 }
 
+export function buildSetOfMoves(
+  moves: Move[],
+  overrides: Partial<MoveSet> = {},
+): MoveSet {
+  const items = moves.map(move => ({id: createTestId(), moveId: move.id}));
+  return buildSet({items, ...overrides});
+}
+
 export function buildRoutine(overrides: Partial<Routine> = {}): Routine {
   return {
     id: createTestId(),

@@ -12,5 +12,7 @@ jest.mock('react-native-video', () => ({
 jest.mock('react-native-audio-api', () =>
   require('react-native-audio-api/mock'),
 );
+// It only draws `Toggle`'s state, and starts an animation on every render.
+jest.mock('toggle-switch-react-native', () => 'ToggleSwitch');
 
 setUpTests();

@@ -7,20 +7,26 @@ import {
   type HandsFreeCommand,
 } from '../../widgets/HandsFree';
 import type {PracticeControls} from './usePracticeControls';
+import {advanceQueue, type SetQueue} from './useSetQueue';
 
 const COMMAND_RATE_STEP = 0.1;
 
-export function useHandsFreeControls({
-  playback: {isPlaying, rate, play, pause},
-  requestRate,
-  restart,
-}: PracticeControls): HandsFree {
+export function useHandsFreeControls(
+  {
+    playback: {isPlaying, rate, status, play, pause},
+    requestRate,
+    restart,
+  }: PracticeControls,
+  queue: SetQueue | null,
+): HandsFree {
   const {t} = useTranslation();
   const {isPro} = usePlan();
+  const playOrSkip =
+    queue && status === 'error' ? () => advanceQueue(queue) : play;
   const handlers: Record<HandsFreeCommand, () => void> = {
-    play,
+    play: playOrSkip,
     pause,
-    toggle: isPlaying ? pause : play,
+    toggle: isPlaying ? pause : playOrSkip,
     restart() {
       restart();
       play();

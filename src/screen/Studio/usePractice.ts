@@ -35,7 +35,7 @@ export function usePractice(
   const {t} = useTranslation();
   const controls = usePracticeControls(reference, queue, params);
   const picture = usePictureOptions(reference, controls);
-  const handsFree = useHandsFreeControls(controls);
+  const handsFree = useHandsFreeControls(controls, queue);
   const endPractice = usePracticeLog({
     refType: params.refType,
     refId: params.refId,

@@ -146,3 +146,35 @@ export async function enableGhost(page: Page): Promise<void> {
         ?.currentTime,
   );
 }
+
+/**
+ * Returns a function that reads one result per set item so far: its error, or
+ * the second of the file in which it began to play, such as "played 4 s".
+ */
+export async function recordSetPlayback(
+  page: Page,
+): Promise<() => Promise<string[]>> {
+  const handle = await page
+    .getByTestId('reference-pane')
+    .evaluateHandle(pane => {
+      const results: string[] = [];
+      setInterval(() => {
+        const index =
+          Number(document.body.innerText.match(/(\d+) of \d+ ·/)?.[1]) - 1;
+        const media = pane.querySelector('video');
+        const alert = pane.querySelector('[role="alert"]');
+        if (alert) {
+          results[index] ??= String(alert.textContent);
+        } else if (
+          media &&
+          !media.paused &&
+          !media.seeking &&
+          media.readyState >= media.HAVE_FUTURE_DATA
+        ) {
+          results[index] ??= `played ${Math.floor(media.currentTime)} s`;
+        }
+      }, 20);
+      return results;
+    });
+  return () => handle.jsonValue();
+}
