@@ -37,7 +37,7 @@ export type RootStackParams = {
     positionMs?: number;
   };
   Timeline: {routineId: string};
-  Workbook: {routineId: string};
+  Workbook: {routineId: string; positionMs?: number};
   Handout: {routineId: string};
   Studio: {
     refType: ReferenceType;

@@ -9,7 +9,7 @@ import {dragElement, openTimeline, readStoredRoutine} from './support/routines';
 import {expect, test} from './support/test';
 
 // At the default zoom and 120 BPM.
-const COUNT_WIDTH = 20;
+const COUNT_WIDTH = 16;
 const LANE_HEIGHT = 52;
 
 const move = buildMove({

@@ -118,6 +118,19 @@ test('a conflicting correction can leave the cues in time', async () => {
   await expectStoredRoutine({sections: [{bpm: 112.5}], cues});
 });
 
+test('an edit that renumbers later eights says so', async () => {
+  await openCountEditor({
+    musicPath: MUSIC_PATH,
+    sections: [createSection(), createSection({startMs: 48_000, bpm: 90})],
+  });
+
+  await pressButton(/Double/);
+
+  expect(
+    await screen.findByText(/later eights have new numbers/),
+  ).toBeOnTheScreen();
+});
+
 test('a section can be named, moved and given a tempo', async () => {
   const expectStoredRoutine = await openCountEditor({
     musicPath: MUSIC_PATH,

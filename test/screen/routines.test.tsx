@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
+import {createSteadySections} from '../../src/domain/count/section';
 import {
   chooseSheetAction,
   pressButton,
@@ -63,6 +64,31 @@ test('a clip can be moved and resized without a gesture', async () => {
       name: 'Shuffle, Track 1, Eight 1 · 2, 9 counts',
     }),
   ).toBeOnTheScreen();
+});
+
+describe('a routine with an intro', () => {
+  const sections = createSteadySections(120, 4286);
+
+  test('takes its first move on the first 1', async () => {
+    await openTimeline({sections, clips: []});
+
+    await pressButton('Add move');
+    await pressButton(/Shuffle/);
+
+    expect(
+      screen.getByRole('button', {name: /^Shuffle, Track 1, Eight 1 · 1,/}),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens its Workbook at the playhead', async () => {
+    await openTimeline({sections});
+
+    await pressButton('Workbook');
+
+    expect(
+      await screen.findByRole('timer', {name: 'Count 1'}),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('a clip player is muted and leaves audio focus to the music', async () => {

@@ -37,6 +37,7 @@ export function createPlayerTransport({
         timeMs: Date.now() + latencyMs,
       };
     },
+    pause: jest.fn(),
     resume: jest.fn(),
     readPositionMs: async () => getPlayerPositionMs(),
   };

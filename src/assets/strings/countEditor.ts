@@ -99,6 +99,8 @@ export const countEditor = {
     openingRestRequired:
       'The first section must start at 0:00, so this rest stays until the first beat.',
   },
+  renumbered:
+    'This changed how many eights fit, so later eights have new numbers.',
   conflict: {
     title: "Moves, cues and notes can't stay on their counts",
     noteOutOfRange: 'A note would fall after the end of the music.',

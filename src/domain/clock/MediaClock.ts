@@ -65,6 +65,8 @@ export class MediaClock {
 
   /** The player stops later than the clock, so it is moved back as well. */
   pauseAt(positionMs: number): void {
+    // The `paused` prop arrives a render later, and the player would run on.
+    this.player?.pause();
     this.state = {...this.state, phase: 'paused'};
     this.seekTo(positionMs);
   }
@@ -76,6 +78,9 @@ export class MediaClock {
 
   /** Starts the next lap as of `timeMs`, when the previous one ended. */
   wrapTo(startMs: number, timeMs: number, shouldPause: boolean): void {
+    if (shouldPause) {
+      this.player?.pause();
+    }
     this.player?.seekTo(startMs);
     if (!shouldPause) {
       // A player that has reached the end of its file has paused itself.

@@ -34,6 +34,7 @@ export interface PlaybackState {
 /** The commands that the clock needs from a mounted media player. */
 export interface PlayerHandle {
   seekTo(positionMs: number): void;
+  pause(): void;
   resume(): void;
   readPositionMs(): Promise<number>;
 }

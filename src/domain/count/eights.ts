@@ -1,4 +1,6 @@
+import findLast from 'lodash/findLast';
 import {countBeats, getCountNumber, getStepTimeMs} from './beatMath';
+import {countAt} from './countAt';
 import type {CountSection, Eight} from './types';
 
 export function getSectionEndMs(
@@ -41,4 +43,29 @@ export function listEights(
     }
   });
   return eights;
+}
+
+/** The time of the first count 1, or 0 when there is none. */
+export function findFirstOneMs(
+  sections: readonly CountSection[],
+  durationMs: number,
+): number {
+  const eights = listEights(sections, durationMs);
+  return eights.find(eight => eight.firstCount === 1)?.startMs ?? 0;
+}
+
+/** Whether an edit left the last counted section in position but renumbered it. */
+export function hasRenumberedEights(
+  previousSections: readonly CountSection[],
+  sections: readonly CountSection[],
+): boolean {
+  const [previousStartMs, startMs] = [previousSections, sections].map(
+    list => findLast(list, {kind: 'counted'})?.startMs,
+  );
+  return (
+    startMs !== undefined &&
+    startMs === previousStartMs &&
+    countAt(sections, startMs)?.eight !==
+      countAt(previousSections, startMs)?.eight
+  );
 }

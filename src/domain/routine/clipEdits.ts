@@ -84,14 +84,6 @@ function insertClip(
   });
 }
 
-/** From 0:00, skips an opening rest, so that the first move lands on a count. */
-function getInsertionMs({sections}: Routine, playheadMs: number): number {
-  const firstCountedSection = sections.find(({kind}) => kind === 'counted');
-  return playheadMs === 0 && firstCountedSection
-    ? firstCountedSection.startMs
-    : snapToCount(sections, playheadMs);
-}
-
 /** Adds one lap of `move`, or one cycle when its duration is unknown. */
 export function addMoveClip(
   routine: Routine,
@@ -106,7 +98,7 @@ export function addMoveClip(
       id,
       moveId: move.id,
       track,
-      startMs: getInsertionMs(routine, startMs),
+      startMs: snapToCount(routine.sections, startMs),
     },
     clipStartMs => {
       const section = getSectionAt(routine.sections, clipStartMs);

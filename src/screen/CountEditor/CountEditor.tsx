@@ -8,7 +8,9 @@ import {
   type CountedRecord,
   type CountOwner,
 } from '../../core/counts/countOwner';
+import {findFirstOneMs} from '../../domain/count/eights';
 import {MAX_MEDIA_DURATION_MS} from '../../domain/limits';
+import {getMovePhrase} from '../../domain/routine/fitClip';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {useWakeLock} from '../../hooks/useWakeLock';
@@ -57,6 +59,12 @@ function getPlayedMedia(record: CountedRecord): {
   };
 }
 
+function getFirstOneMs(record: CountedRecord): number {
+  return isRoutine(record)
+    ? findFirstOneMs(record.sections, record.musicDurationMs)
+    : getMovePhrase(record).startMs;
+}
+
 export function CountEditor({
   owner,
   record,
@@ -70,7 +78,10 @@ export function CountEditor({
   // A routine has no picture to share the height with.
   const hasSpareHeight = isRoutine(record) || height >= MIN_TABLET_HEIGHT;
 
-  const playback = usePlayback({...getPlayedMedia(record), initialPositionMs});
+  const playback = usePlayback({
+    ...getPlayedMedia(record),
+    initialPositionMs: initialPositionMs ?? getFirstOneMs(record),
+  });
   const peaks = useWaveformPeaks(getSoundPath(record));
   const editing = useCountEditing(owner, record, playback);
   const tapAlong = useTapAlong(playback, editing);

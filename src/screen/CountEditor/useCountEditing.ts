@@ -11,6 +11,7 @@ import {
   type Counts,
 } from '../../core/counts/countOwner';
 import type {EditableGrid} from '../../domain/count/beatEdits';
+import {hasRenumberedEights} from '../../domain/count/eights';
 import {createSteadySections} from '../../domain/count/section';
 import type {SectionEdit} from '../../domain/count/sectionEdits';
 import {DEFAULT_BPM, type CountSection} from '../../domain/count/types';
@@ -134,6 +135,9 @@ export function useCountEditing(
     setPendingEdit(null);
     if (isEqual(fields, getEditedFields(record))) {
       return;
+    }
+    if (hasRenumberedEights(record.sections, fields.sections)) {
+      showToast('info', t('countEditor.renumbered'));
     }
     if (transaction.hasUndoStep) {
       writeFields(fields);

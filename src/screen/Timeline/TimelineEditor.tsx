@@ -9,7 +9,6 @@ import type {Routine} from '../../domain/routine/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {SPACING} from '../../utils/sizes';
 import {showToast} from '../../utils/toast';
-import {getRoutineSource, usePlayback} from '../../widgets/Player';
 import {useMusicImport} from '../../widgets/RoutineForms';
 import {TimelineCanvas} from './canvas/TimelineCanvas';
 import {useViewport} from './canvas/useViewport';
@@ -21,6 +20,7 @@ import {Toolbar} from './Toolbar';
 import {TransportBar} from './TransportBar';
 import {useRoutineEditor} from './useRoutineEditor';
 import {useSelection} from './useSelection';
+import {useTimelinePlayback} from './useTimelinePlayback';
 
 /** With larger text, a labelled header button leaves no room for the title. */
 const MAX_LABELED_ACTION_FONT_SCALE = 1.3;
@@ -30,10 +30,7 @@ export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
   const navigation = useAppNavigation();
   const {width, height, fontScale} = useWindowDimensions();
   const isLandscape = width > height;
-  const playback = usePlayback({
-    source: getRoutineSource(routine),
-    range: {startMs: 0, endMs: routine.musicDurationMs},
-  });
+  const playback = useTimelinePlayback(routine);
   const viewport = useViewport(playback);
   const editor = useRoutineEditor(routine);
   const selection = useSelection(routine);

@@ -109,7 +109,11 @@ export function Toolbar({onOpenCounts, ...props}: ToolbarProps): ReactElement {
     {
       icon: 'notebook-outline',
       label: t('timeline.workbook'),
-      onPress: () => navigation.navigate('Workbook', {routineId: routine.id}),
+      onPress: () =>
+        navigation.navigate('Workbook', {
+          routineId: routine.id,
+          positionMs: getPlayheadMs(),
+        }),
     },
   ];
 

@@ -25,7 +25,12 @@ import {VersionsSheet} from './Versions/VersionsSheet';
 const SEGMENTS = ['notes', 'countSheet'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
-function Workbook({routine}: {routine: Routine}): ReactElement {
+interface WorkbookProps {
+  routine: Routine;
+  initialPositionMs?: number;
+}
+
+function Workbook({routine, initialPositionMs}: WorkbookProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -33,7 +38,12 @@ function Workbook({routine}: {routine: Routine}): ReactElement {
   const [segment, setSegment] = useState<Segment>('notes');
   const [areVersionsOpen, setAreVersionsOpen] = useState(false);
   const editor = useNotesEditor(routine.id);
-  const dock = useDock(routine, isKeyboardOpen, dismissKeyboard);
+  const dock = useDock(
+    routine,
+    isKeyboardOpen,
+    dismissKeyboard,
+    initialPositionMs,
+  );
   const {playback} = dock;
 
   function dismissKeyboard(): void {
@@ -140,7 +150,11 @@ export function WorkbookScreen({route}: ScreenProps<'Workbook'>): ReactElement {
     ({routines}) => routines[route.params.routineId],
   );
   return routine ? (
-    <Workbook key={routine.id} routine={routine} />
+    <Workbook
+      key={routine.id}
+      routine={routine}
+      initialPositionMs={route.params.positionMs}
+    />
   ) : (
     <ScreenFrame title={t('workbook.title')} onBack={navigation.goBack}>
       <EmptyState

@@ -46,6 +46,7 @@ export function ClockVideo({
   const player = useMemo<PlayerHandle>(
     () => ({
       seekTo: positionMs => videoRef.current?.seek(positionMs / 1000),
+      pause: () => videoRef.current?.pause(),
       resume: () => videoRef.current?.resume(),
       readPositionMs: async () => {
         if (!videoRef.current) {

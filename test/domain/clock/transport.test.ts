@@ -79,6 +79,18 @@ describe('with a player', () => {
     ]);
   });
 
+  test('pausing stops the player before it is moved back', () => {
+    const {transport, player} = createPlayerTransport();
+    transport.play();
+    const commands = [];
+    player.pause = () => commands.push('pause');
+    player.seekTo = () => commands.push('seekTo');
+
+    transport.pause();
+
+    expect(commands).toEqual(['pause', 'seekTo']);
+  });
+
   describe('whose loop seek to 4,000 ms lands on 3,850', () => {
     async function playThroughLap() {
       const {transport, seekTargetsMs} = createPlayerTransport({

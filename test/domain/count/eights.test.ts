@@ -1,4 +1,7 @@
-import {listEights} from '../../../src/domain/count/eights';
+import {
+  hasRenumberedEights,
+  listEights,
+} from '../../../src/domain/count/eights';
 import {
   createSection,
   createSteadySections,
@@ -31,4 +34,18 @@ test('a remainder under half a beat extends the previous eight', () => {
   expect(listEights([createSection()], 4249)).toMatchObject([
     {endMs: 4249, beatCount: 8},
   ]);
+});
+
+test.each([
+  [120.1, false],
+  [121, true],
+])('correcting 120 to %d BPM renumbers later eights: %s', (bpm, expected) => {
+  const laterSection = createSection({startMs: 48_000, bpm: 90});
+
+  expect(
+    hasRenumberedEights(
+      [createSection(), laterSection],
+      [createSection({bpm}), laterSection],
+    ),
+  ).toBe(expected);
 });

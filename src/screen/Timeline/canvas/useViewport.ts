@@ -12,9 +12,9 @@ import {scheduleOnRN} from 'react-native-worklets';
 import type {Playback} from '../../../widgets/Player';
 
 // Zoom is in pixels per second. The limits are powers of two from the default.
-export const DEFAULT_ZOOM = 40;
-export const MIN_ZOOM = 2.5;
-export const MAX_ZOOM = 320;
+export const DEFAULT_ZOOM = 32;
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 256;
 const ZOOM_STEPS_PER_PIXEL = 8;
 const SCRUB_SEEK_INTERVAL_MS = 100;
 

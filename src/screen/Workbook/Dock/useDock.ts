@@ -26,10 +26,14 @@ export function useDock(
   routine: Routine,
   isKeyboardOpen: boolean,
   dismissKeyboard: () => void,
+  initialPositionMs?: number,
 ): Dock {
   const {t} = useTranslation();
   const moves = useAppSelector(state => state.moves);
-  const playback = usePlayback({source: getRoutineSource(routine)});
+  const playback = usePlayback({
+    source: getRoutineSource(routine),
+    initialPositionMs,
+  });
   const [track, setTrack] = useState(
     () => min(routine.clips.map(clip => clip.track)) ?? 0,
   );
