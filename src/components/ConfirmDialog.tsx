@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {Modal, Platform, ScrollView, StyleSheet} from 'react-native';
 import type {ConfirmOptions} from '../hooks/useConfirm';
 import {SPACING} from '../utils/sizes';
 import {FIXED_COLORS} from '../utils/themes';
@@ -10,6 +10,7 @@ import {Card} from './Card';
 import {OVERLAY_MODAL_PROPS} from './modalProps';
 
 interface ConfirmDialogProps extends ConfirmOptions {
+  /** Called once the dialog is off screen, so a picker or a sheet may be presented. */
   onAnswer(isConfirmed: boolean): void;
 }
 
@@ -22,14 +23,20 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation();
+  const [answer, setAnswer] = useState<boolean | null>(null);
+  // Only iOS dismisses asynchronously, and reports it through `onDismiss`.
+  const submitAnswer = Platform.OS === 'ios' ? setAnswer : onAnswer;
   return (
     <Modal
       {...OVERLAY_MODAL_PROPS}
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}>
+      visible={answer === null}
+      onDismiss={answer === null ? undefined : () => onAnswer(answer)}
+      onRequestClose={() => submitAnswer(false)}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
         bounces={false}>
         <Card title={title} style={styles.dialog}>
           {message !== undefined && (
@@ -38,12 +45,12 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
+            onPress={() => submitAnswer(true)}
           />
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
-            onPress={() => onAnswer(false)}
+            onPress={() => submitAnswer(false)}
           />
         </Card>
       </ScrollView>

@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import without from 'lodash/without';
 import {
   createContext,
@@ -18,6 +19,7 @@ import type {Theme} from '../utils/themes';
 import {ConfirmDialog} from './ConfirmDialog';
 
 interface ConfirmRequest {
+  id: string;
   options: ConfirmOptions;
   theme: Theme;
   resolve(isConfirmed: boolean): void;
@@ -33,16 +35,21 @@ const HostContext = createContext<HostRegistry>({dialog: null});
 
 /**
  * iOS presents a modal only from the topmost modal, so each open sheet mounts
- * a host and the most recently mounted host renders the dialog.
+ * a host and the most recently mounted host renders the dialog. The host of a
+ * closing sheet `isSuspended`, which defers the dialog until that host unmounts.
  */
-export function ConfirmHost(): ReactNode {
+export function ConfirmHost({
+  isSuspended = false,
+}: {
+  isSuspended?: boolean;
+}): ReactNode {
   const hostId = useId();
   const {dialog, topHostId, setHostIds} = useContext(HostContext);
   useEffect(() => {
     setHostIds?.(ids => [...ids, hostId]);
     return () => setHostIds?.(ids => without(ids, hostId));
   }, [hostId, setHostIds]);
-  return hostId === topHostId ? dialog : null;
+  return hostId === topHostId && !isSuspended ? dialog : null;
 }
 
 export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
@@ -51,9 +58,10 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
 
   const requestConfirmation = useCallback(
     (options: ConfirmOptions, theme: Theme) =>
-      new Promise<boolean>(resolve =>
-        setQueue(requests => [...requests, {options, theme, resolve}]),
-      ),
+      new Promise<boolean>(resolve => {
+        const newRequest = {id: uniqueId(), options, theme, resolve};
+        setQueue(requests => [...requests, newRequest]);
+      }),
     [],
   );
 
@@ -61,6 +69,7 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
   const dialog = request && (
     <ThemeContext value={request.theme}>
       <ConfirmDialog
+        key={request.id}
         {...request.options}
         onAnswer={isConfirmed => {
           setQueue(requests => without(requests, request));

@@ -102,6 +102,7 @@ export function Sheet({
         <View style={[styles.content, styles.fill]}>{children}</View>
       ) : (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}
@@ -109,7 +110,7 @@ export function Sheet({
       )}
       {footer ? <View style={styles.content}>{footer}</View> : null}
       {isOpen && <ToastHost topOffset={SPACING.sm} />}
-      <ConfirmHost />
+      <ConfirmHost isSuspended={!isOpen} />
     </RawBottomSheet>
   );
 }

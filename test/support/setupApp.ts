@@ -4,6 +4,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./MockModal').MockModal,
+}));
 jest.mock('react-native-video', () => ({
   __esModule: true,
   ...jest.requireActual('react-native-video/lib/types'),
