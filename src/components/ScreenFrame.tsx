@@ -1,6 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from '../hooks/createStylesHook';
@@ -11,7 +11,14 @@ import {
   MAX_CONTENT_WIDTH,
   SPACING,
 } from '../utils/sizes';
-import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {
+  HEADER_HEIGHT,
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from './ScreenHeader';
+
+/** Keeps the hint or error under a focused field above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenFrameProps extends ScreenHeaderProps {
   /**
@@ -44,7 +51,13 @@ export function ScreenFrame({
   };
 
   return (
-    <View style={styles.screen}>
+    // Edge-to-edge Android neither resizes nor pans the window for the keyboard.
+    // Once padding shrinks the scroll view, Android reveals the focused field.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android' && layout === 'scroll'}
+      keyboardVerticalOffset={-safeArea.marginBottom}
+      style={styles.screen}>
       {layout !== 'stage' && (
         <Gradient
           colors={[...palette.gradient, palette.page]}
@@ -56,8 +69,10 @@ export function ScreenFrame({
       <View style={[styles.body, safeArea]}>
         {layout === 'scroll' ? (
           <KeyboardAwareScrollView
-            enableOnAndroid
+            // The library, active on iOS only, assumes that there is no header.
+            extraHeight={insets.top + HEADER_HEIGHT + FOCUSED_FIELD_MARGIN}
             enableResetScrollToCoords={false}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,
@@ -74,7 +89,7 @@ export function ScreenFrame({
         ) : null}
         {floatingButton}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
