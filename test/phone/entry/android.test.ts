@@ -1,0 +1,3 @@
+import {describePhoneEntry} from './describePhoneEntry';
+
+describePhoneEntry('android');
