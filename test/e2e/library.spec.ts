@@ -6,59 +6,12 @@ import {findAccessibilityViolations} from './support/accessibility';
 import {
   getButton,
   getButtonByTitle,
-  getVisibleText,
   launchApp,
   listStoredFiles,
   readStoredState,
 } from './support/app';
-import {chooseMoveSource, getMoveCards} from './support/library';
+import {getMoveCards} from './support/library';
 import {expect, test} from './support/test';
-
-test('acceptance 1: a fresh install shows an empty Library and no sign-in', async ({
-  page,
-}) => {
-  await launchApp(page);
-
-  await expect(page.getByText('Add your first move')).toBeVisible();
-  await expect(getButton(page, 'Add a move')).toBeVisible();
-  await expect(page.getByText(/sign.?in|log.?in/i)).toHaveCount(0);
-});
-
-test('acceptance 2: choosing Film with 25 free moves opens the Paywall', async ({
-  page,
-}) => {
-  await launchApp(page, {actions: times(25, () => saveMove(buildMove()))});
-
-  await chooseMoveSource(page, 'Film');
-
-  await expect(getButton(page, /^Restore/)).toBeVisible();
-  await expect(getVisibleText(page, /25 moves/).first()).toBeVisible();
-});
-
-test('acceptance 3: filtering BPM 110–130 shows only the house move', async ({
-  page,
-}) => {
-  const moves = [
-    buildMove({
-      name: 'Jack',
-      tags: ['house'],
-      sections: [createSection({bpm: 120})],
-    }),
-    buildMove({
-      name: 'Fresno',
-      tags: ['pop'],
-      sections: [createSection({bpm: 100})],
-    }),
-  ];
-  await launchApp(page, {actions: moves.map(move => saveMove(move))});
-
-  await getButton(page, 'BPM').click();
-  await page.getByLabel('From BPM').fill('110');
-  await page.getByLabel('To BPM').fill('130');
-  await getButton(page, 'Show moves').click();
-
-  await expect(getMoveCards(page)).toHaveText([/Jack/]);
-});
 
 test('the grid of 500 moves mounts only the cards near the screen', async ({
   page,

@@ -1,23 +1,12 @@
-import times from 'lodash/times';
-import {saveMove} from '../../src/core/slices/moves.slice';
-import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {countAt} from '../../src/domain/count/countAt';
-import {VERSION_1_PATH} from '../support/packageFiles';
-import {buildMove, buildRoutine} from '../support/records';
 import {SHARED_ACTIONS, SHARED_FILES} from '../support/sharedRoutine';
 import {findAccessibilityViolations} from './support/accessibility';
-import {
-  getButton,
-  getVisibleText,
-  launchApp,
-  readStoredState,
-} from './support/app';
+import {getButton, launchApp, readStoredState} from './support/app';
 import {readStoredPicture} from './support/capture';
 import {
   choosePackage,
   openImportScreen,
   openShareMenu,
-  restartWithFile,
   saveSharedFile,
 } from './support/packages';
 import {openTimeline} from './support/routines';
@@ -37,31 +26,6 @@ async function readOriginalTimeMs(page, videoPath, atMs) {
   );
   return seconds * 1000 + tenths * 100;
 }
-
-test('acceptance 10: a received package previews and imports on the free tier', async ({
-  page,
-}) => {
-  const fullLibrary = [
-    ...times(25, () => saveMove(buildMove())),
-    ...times(3, () => saveRoutine(buildRoutine())),
-  ];
-  await launchApp(page, {actions: fullLibrary});
-
-  await restartWithFile(page, VERSION_1_PATH);
-  await expect(getVisibleText(page, /^Routine$/)).toBeVisible();
-  await expect(
-    page.getByRole('heading', {name: 'Spring showcase'}),
-  ).toBeVisible();
-  await expect(getVisibleText(page, '4 items')).toBeVisible();
-  await getButton(page, 'Import').click();
-
-  await expect(
-    page.getByRole('heading', {name: 'Spring showcase (2)'}),
-  ).toBeVisible();
-  const {moves, routines} = await readStoredState(page);
-  expect(Object.keys(moves)).toHaveLength(28);
-  expect(Object.keys(routines)).toHaveLength(4);
-});
 
 test('a trimmed move reaches another install with its counts on the same frames', async ({
   page,

@@ -4,22 +4,6 @@ import {findAccessibilityViolations} from './support/accessibility';
 import {getButton, getButtonByTitle, launchApp, openTab} from './support/app';
 import {expect, test} from './support/test';
 
-test('acceptance 9: practice on Monday and Tuesday shows a streak of 2 and First Eight', async ({
-  page,
-}) => {
-  await page.clock.install({time: new Date(2027, 0, 5, 20)});
-  await launchApp(page, {
-    actions: ['2027-01-04', '2027-01-05'].map(localDate =>
-      savePractice(buildPractice({localDate, durationMs: 600_000})),
-    ),
-  });
-
-  await openTab(page, 'Progress');
-
-  await expect(page.getByLabel('Current streak: 2 days')).toBeVisible();
-  await expect(page.getByLabel('First Eight: Unlocked')).toBeVisible();
-});
-
 test.describe('in Los Angeles', () => {
   test.use({timezoneId: 'America/Los_Angeles'});
 

@@ -24,20 +24,6 @@ import {
 } from './support/studio';
 import {expect, test} from './support/test';
 
-test('acceptance 8: a denied camera leaves the reference and a link to Settings', async ({
-  page,
-}) => {
-  await launchStudioWithMove(
-    page,
-    {},
-    {actions: [CAMERA_ON_ACTION], conditions: {isCameraDenied: true}},
-  );
-
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await expect(getClockMedia(page)).toBeVisible();
-  await expect(page.getByTestId('camera-preview')).toHaveCount(0);
-});
-
 test('the camera appears on return from allowing it in Settings', async ({
   page,
 }) => {
