@@ -18,9 +18,15 @@ const LATENCY_WINDOW_MS = 500;
 
 /** A command to the player whose latency is being measured. */
 interface Restart {
-  kind: 'start' | 'lap';
+  /** Laps share a target, so their latency varies less than that of seeks. */
+  kind: 'start' | 'seek' | 'lap';
   positionMs: number;
   timeMs: number;
+}
+
+interface Latency {
+  rate: number;
+  durationMs: number;
 }
 
 /** Keeps the clock model in step with a player, or runs it free. */
@@ -29,10 +35,9 @@ export class MediaClock {
   isFreeRunning = false;
   /** Increments whenever earlier predictions of the position become invalid. */
   revision = 0;
-  /** How long the player last took to move after `start`. */
-  startLatencyMs = 0;
-  private lastLap?: {startMs: number; rate: number; latencyMs: number};
-  private restart?: Restart;
+  /** The cause of the latest discontinuity, if it was a start, seek or lap. */
+  restart?: Restart;
+  private latencies: Partial<Record<Restart['kind'], Latency>> = {};
   private player: PlayerHandle | null = null;
   private readonly poller = new PositionPoller(reading =>
     this.addReading(reading),
@@ -40,12 +45,16 @@ export class MediaClock {
 
   constructor(private readonly onChange: () => void) {}
 
+  /** How long the player last took to move after `start`, at any rate. */
+  get startLatencyMs(): number {
+    return this.latencies.start?.durationMs ?? 0;
+  }
+
   /** Moves a newly loaded `player` to the clock's position. */
   setPlayer(player: PlayerHandle | null): void {
     if (player !== this.player) {
       this.player = player;
-      this.startLatencyMs = 0;
-      this.lastLap = undefined;
+      this.latencies = {};
       this.seekTo(getMediaPositionMs(this.state, Date.now()));
     }
   }
@@ -73,7 +82,7 @@ export class MediaClock {
 
   seekTo(positionMs: number): void {
     this.player?.seekTo(positionMs);
-    this.restartFrom(seekClock(this.state, positionMs, Date.now()));
+    this.restartFrom(seekClock(this.state, positionMs, Date.now()), 'seek');
   }
 
   /** Starts the next lap as of `timeMs`, when the previous one ended. */
@@ -95,15 +104,13 @@ export class MediaClock {
     );
   }
 
-  /** The expected wait at `startMs` after a lap, or null before the first one. */
-  getLapLatencyMs(startMs: number): number | null {
+  /** How long the player last took to move after `kind` at this rate, or null. */
+  getLatencyMs(kind: Restart['kind']): number | null {
     if (this.isFreeRunning) {
       return 0;
     }
-    const {lastLap, state} = this;
-    return lastLap?.startMs === startMs && lastLap.rate === state.rate
-      ? lastLap.latencyMs
-      : null;
+    const latency = this.latencies[kind];
+    return latency?.rate === this.state.rate ? latency.durationMs : null;
   }
 
   setRate(rate: number): void {
@@ -147,12 +154,8 @@ export class MediaClock {
       return;
     }
     const playedMs = (anchorPositionMs - restart.positionMs) / rate;
-    const latencyMs = clamp(elapsedMs - playedMs, 0, MAX_LATENCY_MS);
-    if (restart.kind === 'start') {
-      this.startLatencyMs = latencyMs;
-    } else {
-      this.lastLap = {startMs: restart.positionMs, rate, latencyMs};
-    }
+    const durationMs = clamp(elapsedMs - playedMs, 0, MAX_LATENCY_MS);
+    this.latencies[restart.kind] = {rate, durationMs};
   }
 
   /** Unless paused, waits for the player to move or runs free at once. */

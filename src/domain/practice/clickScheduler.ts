@@ -10,6 +10,8 @@ const SCHEDULE_INTERVAL_MS = 40;
 const LOOKAHEAD_MS = 200;
 /** A click that is later than this is dropped. */
 const MAX_LATENESS_MS = 60;
+/** A click this soon after a start or seek is timed by the player's last latency. */
+const RESTART_WINDOW_MS = 40;
 const MAX_DRIFT_MS = 10;
 /** A click that is due sooner may already be in the output buffer. */
 const MIN_CANCEL_LEAD_MS = 50;
@@ -65,13 +67,30 @@ export function startClickScheduler(
   }
 
   /** Waiting until the player is seen moving would make this click late. */
+  function scheduleRestartClick(): void {
+    const latencyMs = clock.restart
+      ? clock.getLatencyMs(clock.restart.kind)
+      : null;
+    const {anchorPositionMs, rate} = clock.state;
+    const endMs = anchorPositionMs + RESTART_WINDOW_MS * rate;
+    const [click] = listClicks(sections, {startMs: scheduledUntilMs, endMs});
+    if (click && latencyMs !== null) {
+      scheduleClick(
+        click.kind,
+        latencyMs + (click.positionMs - anchorPositionMs) / rate,
+      );
+      scheduledUntilMs = click.positionMs + 1;
+    }
+  }
+
+  /** Schedules across the end of a loop, where a free clock has no gap. */
   function scheduleLapClick(nowMs: number): void {
     const startMs = transport.getNextLapStartMs();
     const lapEndDelayMs = getDelayMs(transport.getActiveRange().endMs, nowMs);
     if (lapClick || startMs === null || lapEndDelayMs > LOOKAHEAD_MS) {
       return;
     }
-    const latencyMs = clock.getLapLatencyMs(startMs);
+    const latencyMs = clock.getLatencyMs('lap') ?? clock.getLatencyMs('seek');
     const [click] = listClicks(sections, {startMs, endMs: startMs + 1});
     if (click && latencyMs !== null) {
       const delayMs = Math.max(0, lapEndDelayMs) + latencyMs;
@@ -107,6 +126,9 @@ export function startClickScheduler(
     revision = clock.revision;
     cancelStaleClicks(nowMs, hasJumped);
     reconcileLapClick(nowMs, hasJumped);
+    if (hasJumped && clock.state.phase === 'waiting') {
+      scheduleRestartClick();
+    }
     if (clock.state.phase !== 'running') {
       return;
     }

@@ -139,6 +139,20 @@ describe('the scheduler', () => {
     expect(listTimesMs().slice(4)).toEqual([2300, 2800]);
   });
 
+  test('times the click at a seek target by the previous seek', async () => {
+    const {transport, listTimesMs} = startClicks(
+      createPlayerTransport({latencyMs: 100}).transport,
+    );
+    transport.play();
+    transport.seekTo(4000);
+    await jest.advanceTimersByTimeAsync(300);
+
+    transport.seekTo(8000);
+    await jest.advanceTimersByTimeAsync(700);
+
+    expect(listTimesMs().slice(1)).toEqual([400, 900]);
+  });
+
   test('cancels a scheduled click on pause', () => {
     const {transport, listTimesMs} = startClicks();
     transport.play();
