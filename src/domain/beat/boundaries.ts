@@ -1,8 +1,7 @@
 import mean from 'lodash/mean';
 import range from 'lodash/range';
-import {measurePauseDepth} from './chance';
 import {FRAMES_PER_SECOND} from './constants';
-import {fitGrid, getGridFrame} from './grid';
+import {extrapolateBeats} from './grid';
 import type {Onsets} from './onsets';
 import {readPattern, toWeight} from './pattern';
 import {mapIndexes, scaleProgress, type Task} from './task';
@@ -13,7 +12,7 @@ import {sliceAmplitudes} from './waveformPeaks';
 /** How far a segment's end can be from the true end of its music. */
 const SEARCH_FRAMES = 5 * FRAMES_PER_SECOND;
 /** Two eights define what the music near an end sounds like. */
-const REFERENCE_BEATS = 16;
+export const REFERENCE_BEATS = 16;
 const STEP_COUNT = 24;
 /** A beat belongs to the music if it has this share of the usual similarity. */
 const MATCH_RATIO = 0.5;
@@ -22,8 +21,10 @@ const AUDIBLE_RATIO = 0.05;
 /** Music often stops on a half-bar fill, within 6 dB of its usual level. */
 const MAX_CLOSING_BEATS = 2;
 const LOUD_RATIO = 0.5;
-/** Sound with shallower pauses is sustained: neither speech nor a decay. */
-const MAX_SUSTAINED_PAUSE_DEPTH = 0.7;
+
+export function isInRecording(onsets: Onsets, {frame, period}: Beat): boolean {
+  return frame > -period / 8 && frame < onsets.total.length;
+}
 
 /** Early enough to take in the beat's whole attack and none of the next. */
 function getAttackFrame({frame, period}: Beat): number {
@@ -80,15 +81,6 @@ function countClosingBeats(levels: readonly number[]): number {
     : 0;
 }
 
-function extrapolateBeats(beats: readonly Beat[], beatCount: number): Beat[] {
-  const grid = fitGrid(beats);
-  return range(beats.length, beats.length + beatCount).map(index => ({
-    frame: getGridFrame(grid, index),
-    period: Math.abs(grid.period),
-    weight: toWeight(0),
-  }));
-}
-
 /** The length of the prefix of `values` that exceeds `threshold` by most in total. */
 function findBestPrefixLength(
   values: readonly number[],
@@ -101,30 +93,16 @@ function findBestPrefixLength(
   return findMaxIndex(totals);
 }
 
-function isSustained(
-  amplitudes: readonly number[],
-  beats: readonly Beat[],
-): boolean {
-  const startFrame = Math.min(...beats.map(beat => beat.frame));
-  const endFrame = Math.max(...beats.map(beat => beat.frame + beat.period / 2));
-  return (
-    measurePauseDepth(amplitudes, startFrame, endFrame - startFrame) <
-    MAX_SUSTAINED_PAUSE_DEPTH
-  );
-}
-
 /** Moves the last beat of `run`, which may be reversed, to where its music stops. */
 function* refineEnd(features: AudioFeatures, run: BeatRun): Task<BeatRun> {
-  const isInRecording = ({frame, period}: Beat): boolean =>
-    frame > -period / 8 && frame < features.onsets.total.length;
   const searchCount = Math.round(SEARCH_FRAMES / run[run.length - 1].period);
   const trustedCount =
     run.length - Math.min(searchCount, Math.floor(run.length / 3));
   const referenceStart = Math.max(0, trustedCount - REFERENCE_BEATS);
   const reference = run.slice(referenceStart, trustedCount);
   const extension = extrapolateBeats(run.slice(referenceStart), searchCount);
-  const candidates = [...run.slice(trustedCount), ...extension].filter(
-    isInRecording,
+  const candidates = [...run.slice(trustedCount), ...extension].filter(beat =>
+    isInRecording(features.onsets, beat),
   );
 
   const similarities = yield* measureSimilarities(
@@ -142,25 +120,16 @@ function* refineEnd(features: AudioFeatures, run: BeatRun): Task<BeatRun> {
     level > AUDIBLE_RATIO ? similarities[reference.length + index] : 0,
   );
   const matchCount = findBestPrefixLength(candidateSimilarities, threshold);
-  // The recording was cut during a break or a fill, so the count carries on.
-  const endsInBreak =
-    matchCount < candidates.length &&
-    !extension.every(isInRecording) &&
-    isSustained(features.amplitudes, candidates.slice(matchCount));
-  const accepted = endsInBreak
-    ? candidates
-    : candidates.slice(
-        0,
-        matchCount + countClosingBeats(levels.slice(matchCount)),
-      );
-  return run
-    .slice(0, trustedCount)
-    .concat(
-      accepted.map((beat, index) => ({
-        ...beat,
-        weight: toWeight(candidateSimilarities[index]),
-      })),
-    );
+  const accepted = candidates.slice(
+    0,
+    matchCount + countClosingBeats(levels.slice(matchCount)),
+  );
+  return run.slice(0, trustedCount).concat(
+    accepted.map((beat, index) => ({
+      ...beat,
+      weight: toWeight(candidateSimilarities[index]),
+    })),
+  );
 }
 
 /** Trims or extends both ends of `run` to the beat. */

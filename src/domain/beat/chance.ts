@@ -22,15 +22,8 @@ const CHANCE_SPREAD = 0.25;
 const MIN_SEGMENT_SECONDS = 3;
 
 /** From 0 for a level sound to 1 for one with a silent moment, as speech has. */
-export function measurePauseDepth(
-  amplitudes: readonly number[],
-  startFrame: number,
-  frameCount: number,
-): number {
-  const levels = chunk(
-    sliceAmplitudes(amplitudes, startFrame, frameCount),
-    PEAKS_PER_PAUSE,
-  ).map(mean);
+export function measurePauseDepth(amplitudes: readonly number[]): number {
+  const levels = chunk(amplitudes, PEAKS_PER_PAUSE).map(mean);
   const meanLevel = mean(levels);
   return meanLevel > 0 ? 1 - Math.min(...levels) / meanLevel : 1;
 }
@@ -47,9 +40,7 @@ export function estimateChanceSalience(
     return DRONE_SALIENCE;
   }
   const pauseDepth = measurePauseDepth(
-    amplitudes,
-    startFrame,
-    CORRELOGRAM_HOP_FRAMES,
+    sliceAmplitudes(amplitudes, startFrame, CORRELOGRAM_HOP_FRAMES),
   );
   return Math.max(NOISE_SALIENCE, SPEECH_SALIENCE * pauseDepth ** 2);
 }

@@ -2,6 +2,7 @@
 export const ANALYSIS_SAMPLE_RATE = 11_025;
 export const MAX_ANALYSIS_DURATION_MS = 15 * 60 * 1000;
 export const PEAKS_PER_SECOND = 100;
+export const BEATS_PER_BAR = 4;
 
 /** Samples per onset frame. Positions within the analysis are in frames. */
 export const HOP_SIZE = 128;

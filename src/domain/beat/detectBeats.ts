@@ -9,6 +9,8 @@ import {computeOnsets} from './onsets';
 import {computeCorrelogram} from './periodicity';
 import {alignToBeat} from './phase';
 import {trackPulse} from './pulse';
+import {extendToRecordingEnds} from './recordingEnds';
+import {sanitizeSamples} from './samples';
 import {buildSections} from './sections';
 import {findSegments, type Segment} from './segments';
 import {fitSteadySpans, type SteadySpan} from './steadySpans';
@@ -72,7 +74,12 @@ function* findBeatRuns(features: AudioFeatures): Task<BeatRun[]> {
     refineBoundaries(features, run),
   );
   const runs = yield* scaleProgress(boundaryTask, 0.9, 0.95);
-  return yield* scaleProgress(joinRuns(runs.filter(hasFullBar)), 0.95, 1);
+  const joinedRuns = yield* scaleProgress(
+    joinRuns(runs.filter(hasFullBar)),
+    0.95,
+    1,
+  );
+  return extendToRecordingEnds(features, joinedRuns);
 }
 
 function* countRun(features: AudioFeatures, run: BeatRun): Task<SteadySpan[]> {
@@ -89,14 +96,19 @@ export function* detectBeats(samples: Float32Array): Task<BeatDetection> {
   if (durationMs < MIN_DURATION_MS) {
     return {status: 'none', reason: 'tooShort'};
   }
-  const amplitudes = yield* scaleProgress(measureAmplitudes(samples), 0, 0.03);
+  const signal = yield* scaleProgress(sanitizeSamples(samples), 0, 0.04);
+  const amplitudes = yield* scaleProgress(
+    measureAmplitudes(signal),
+    0.04,
+    0.07,
+  );
   if (amplitudes.maximum <= SILENCE_AMPLITUDE) {
     return {status: 'none', reason: 'silence'};
   }
   const features: AudioFeatures = {
     amplitudes: amplitudes.values,
-    onsets: yield* scaleProgress(computeOnsets(samples), 0.03, 0.68),
-    chroma: yield* scaleProgress(computeChroma(samples), 0.68, 0.86),
+    onsets: yield* scaleProgress(computeOnsets(signal), 0.07, 0.68),
+    chroma: yield* scaleProgress(computeChroma(signal), 0.68, 0.86),
   };
   const runs = yield* scaleProgress(findBeatRuns(features), 0.86, 0.98);
   if (runs.length === 0) {

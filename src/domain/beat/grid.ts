@@ -1,4 +1,6 @@
+import range from 'lodash/range';
 import {FRAME_MS} from './constants';
+import {toWeight} from './pattern';
 import type {Beat} from './types';
 
 /** A count that stays further than 40 ms from the music feels off. */
@@ -33,4 +35,17 @@ export function fitGrid(beats: readonly Beat[]): Grid {
     (weightSum * productSum - indexSum * frameSum) /
     (weightSum * indexSquareSum - indexSum * indexSum);
   return {firstFrame: (frameSum - period * indexSum) / weightSum, period};
+}
+
+/** Continues the grid of `beats`, which may be reversed, by `beatCount` beats. */
+export function extrapolateBeats(
+  beats: readonly Beat[],
+  beatCount: number,
+): Beat[] {
+  const grid = fitGrid(beats);
+  return range(beats.length, beats.length + beatCount).map(index => ({
+    frame: getGridFrame(grid, index),
+    period: Math.abs(grid.period),
+    weight: toWeight(0),
+  }));
 }

@@ -1,12 +1,12 @@
 import range from 'lodash/range';
+import {BEATS_PER_BAR} from './constants';
 import {fitGrid, getGridFrame, MAX_DEVIATION_FRAMES} from './grid';
 import {toWeight} from './pattern';
 import {forEachIndex, type Task} from './task';
 import type {Beat, BeatRun} from './types';
 
-const BEATS_PER_BAR = 4;
 /** Dancers count through a fill or a break of up to two eights. */
-const MAX_BREAK_BEATS = 16;
+export const MAX_BREAK_BEATS = 16;
 /** A grid predicts well for half as many beats as it was fitted to. */
 const FITTED_BEATS = 2 * MAX_BREAK_BEATS;
 

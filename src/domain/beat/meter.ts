@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import {measureChordChange} from './chroma';
 import {averageByPosition, measureAttack} from './pattern';
 import {mapIndexes, mapTasks, type Task} from './task';
+import {measureBassLevel} from './timbre';
 import type {AudioFeatures, Beat, BeatRun} from './types';
 import {addScaled, computeDotProduct, findMaxIndex} from './vector';
 
@@ -31,10 +32,11 @@ function measureHarmony(
 
 const DOWNBEAT_CUES: DownbeatCue[] = [
   // A chord starts on the downbeat and usually lasts the bar.
-  {weight: 0.5, measure: (features, beat) => measureHarmony(features, beat, 1)},
-  {weight: 0.5, measure: (features, beat) => measureHarmony(features, beat, 2)},
-  {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 4)},
+  {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 1)},
+  {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 2)},
+  {weight: 0.5, measure: (features, beat) => measureHarmony(features, beat, 4)},
   // Kick and bass mark the downbeat; the snare marks the beats beside it.
+  {weight: 1, measure: ({onsets}, beat) => measureBassLevel(onsets, beat)},
   {weight: 0.6, measure: ({onsets}, beat) => measureAttack(onsets.low, beat)},
   {
     weight: -0.25,

@@ -14,6 +14,8 @@ export interface Onsets {
   total: Float32Array;
   /** 130 to 320 Hz, uncompressed: how hard a kick or snare is struck. */
   drum: Float32Array;
+  /** The spectrum that the envelopes derive from: `BAND_COUNT` values per frame. */
+  magnitudes: Float32Array;
 }
 
 const WINDOW_SIZE = 256;
@@ -22,7 +24,7 @@ const BAND_EDGES = [
   1, 2, 3, 4, 6, 8, 10, 12, 15, 18, 21, 25, 29, 34, 40, 47, 55, 64, 75, 88, 104,
   124,
 ];
-const BAND_COUNT = BAND_EDGES.length - 1;
+export const BAND_COUNT = BAND_EDGES.length - 1;
 const FIRST_MID_BAND = 3;
 const FIRST_HIGH_BAND = 14;
 const FIRST_DRUM_BAND = 2;
@@ -30,7 +32,7 @@ const LAST_DRUM_BAND = 4;
 /** A band's level is averaged over about one bar. */
 const LEVEL_FRAMES = 2 * FRAMES_PER_SECOND;
 /** Magnitudes under -80 dBFS are inaudible. */
-const MAGNITUDE_FLOOR = 1e-4;
+export const MAGNITUDE_FLOOR = 1e-4;
 /** A swell longer than 0.4 s is dynamics, not an attack. */
 const TREND_RADIUS_FRAMES = 16;
 
@@ -129,6 +131,7 @@ export function* computeOnsets(samples: Float32Array): Task<Onsets> {
   const high = new Float32Array(frameCount);
   const total = new Float32Array(frameCount);
   const drum = new Float32Array(frameCount);
+  const magnitudes = new Float32Array(frameCount * BAND_COUNT);
   const fluxTask = forEachIndex(frameCount, 24, frame => {
     const spectrum = readSpectrum(frame * HOP_SIZE);
     const rate = 1 / Math.min(frame + 1, LEVEL_FRAMES);
@@ -147,12 +150,14 @@ export function* computeOnsets(samples: Float32Array): Task<Onsets> {
       BAND_COUNT,
       rate,
     );
+    magnitudes.set(state.previousMagnitudes, frame * BAND_COUNT);
     drum[frame] = measureDrumRise(state);
     total[frame] =
       low[frame] + mid[frame] + high[frame] + DRUM_WEIGHT * drum[frame];
   });
   yield* scaleProgress(fluxTask, 0, 0.95);
   return {
+    magnitudes,
     drum: yield* scaleProgress(removeTrend(drum), 0.95, 0.96),
     low: yield* scaleProgress(removeTrend(low), 0.96, 0.97),
     mid: yield* scaleProgress(removeTrend(mid), 0.97, 0.98),

@@ -1,8 +1,9 @@
-import mean from 'lodash/mean';
 import range from 'lodash/range';
 import {measureChordChange} from './chroma';
-import {averagePatterns} from './pattern';
+import {BEATS_PER_BAR} from './constants';
+import {averageByPosition, averagePatterns} from './pattern';
 import {mapIndexes, mapTasks, scaleProgress, type Task} from './task';
+import {measureTimbreAlternation} from './timbre';
 import type {AudioFeatures, BeatRun} from './types';
 import {findMaxIndex, findPeakOffset, getWrapped} from './vector';
 
@@ -56,8 +57,8 @@ function listPeakSteps(pattern: Float32Array): number[] {
   );
 }
 
-/** Sums, with equal weights, the signs that `step` is the beat. */
-function scoreStep(groove: Groove, step: number, chordChange: number): number {
+/** Sums, with equal weights, the accents that suggest that `step` is the beat. */
+function scoreAccents(groove: Groove, step: number): number {
   const {evenBeats, oddBeats, allBeats, drum} = groove;
   // A snare marks every second beat, while off-beat hi-hats are all alike.
   const backbeat = Math.max(evenBeats[step], oddBeats[step]);
@@ -67,9 +68,41 @@ function scoreStep(groove: Groove, step: number, chordChange: number): number {
     getWrapped(allBeats, step + SIXTEENTH_STEPS);
   return (
     (allBeats[step] + backbeat + pickup) / Math.max(...allBeats) +
-    Math.log(Math.max(0, drum[step]) + DRUM_FLOOR) +
-    Math.log(chordChange)
+    Math.log(Math.max(0, drum[step]) + DRUM_FLOOR)
   );
+}
+
+/** Scores the change of harmony at bar lines and the alternation of timbre. */
+function* scoreSpectrum(
+  {chroma, onsets}: AudioFeatures,
+  run: BeatRun,
+): Task<number> {
+  // Both cues compare half a beat of sound, which must be within the recording.
+  const beats = run.filter(
+    ({frame, period}) =>
+      Math.min(frame, onsets.total.length - frame) > period / 2,
+  );
+  const chordTask = mapIndexes(beats.length, 100, index =>
+    measureChordChange(chroma, beats[index].frame, beats[index].period / 2),
+  );
+  const chordChanges = yield* scaleProgress(chordTask, 0, 0.5);
+  const barLineChange = Math.max(
+    ...averageByPosition(chordChanges, BEATS_PER_BAR),
+  );
+  const alternation = yield* scaleProgress(
+    measureTimbreAlternation(onsets, beats),
+    0.5,
+    1,
+  );
+  return Math.log(barLineChange) + Math.log(alternation);
+}
+
+function shiftPulse(pulse: BeatRun, step: number): BeatRun {
+  return pulse.map(({frame, period, weight}) => ({
+    frame: frame + (step / STEP_COUNT) * period,
+    period,
+    weight,
+  }));
 }
 
 /** Shifts `pulse` onto the beat, as opposed to an off-beat. */
@@ -80,23 +113,13 @@ export function* alignToBeat(
   const groove = yield* scaleProgress(readGroove(features, pulse), 0, 0.3);
   const peakSteps = listPeakSteps(groove.allBeats);
   const scoreTask = mapTasks(peakSteps, function* (step) {
-    const chordChanges = yield* mapIndexes(pulse.length, 100, index => {
-      const {frame, period} = pulse[index];
-      return measureChordChange(
-        features.chroma,
-        frame + (step / STEP_COUNT) * period,
-        period / 2,
-      );
-    });
-    return scoreStep(groove, step, mean(chordChanges));
+    const run = shiftPulse(pulse, step);
+    return scoreAccents(groove, step) + (yield* scoreSpectrum(features, run));
   });
   const scores = yield* scaleProgress(scoreTask, 0.3, 1);
   const beatStep = peakSteps[findMaxIndex(scores)];
-  const phase =
-    (beatStep + findPeakOffset(groove.allBeats, beatStep)) / STEP_COUNT;
-  return pulse.map(({frame, period, weight}) => ({
-    frame: frame + phase * period,
-    period,
-    weight,
-  }));
+  return shiftPulse(
+    pulse,
+    beatStep + findPeakOffset(groove.allBeats, beatStep),
+  );
 }

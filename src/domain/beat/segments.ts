@@ -43,6 +43,14 @@ function getEndHop({startHop, periodScales}: HopRange): number {
   return startHop + periodScales.length;
 }
 
+function createHopRange(
+  startHop: number,
+  periods: readonly number[],
+): HopRange {
+  const meanPeriod = mean(periods);
+  return {startHop, periodScales: periods.map(period => period / meanPeriod)};
+}
+
 function findTempoPath(
   correlogram: Correlogram,
   chanceSaliences: readonly number[],
@@ -70,11 +78,7 @@ function splitAtJumps(path: readonly number[]): HopRange[] {
     }
     if (path[startHop] !== NO_BEAT_STATE) {
       const periods = path.slice(startHop, hop).map(state => PERIODS[state]);
-      const meanPeriod = mean(periods);
-      ranges.push({
-        startHop,
-        periodScales: periods.map(period => period / meanPeriod),
-      });
+      ranges.push(createHopRange(startHop, periods));
     }
     startHop = hop;
   }
@@ -97,7 +101,11 @@ function* chooseTempos(
 
 /** True for a half-time verse or a cross-rhythm, where only the feel changes. */
 function isSameTempo(first: TempoRange, second: TempoRange): boolean {
-  const octaves = Math.log2(first.period / second.period);
+  // Compared where the ranges meet, because their means differ under drift.
+  const endScale = first.periodScales[first.periodScales.length - 1];
+  const octaves = Math.log2(
+    (first.period * endScale) / (second.period * second.periodScales[0]),
+  );
   if (Math.abs(octaves - Math.round(octaves)) < SAME_TEMPO_OCTAVES) {
     return true;
   }
@@ -114,6 +122,16 @@ function isSameTempo(first: TempoRange, second: TempoRange): boolean {
   );
 }
 
+/** Joins two adjacent ranges so that the local period is continuous. */
+function joinRanges(first: HopRange, second: HopRange): HopRange {
+  const factor =
+    first.periodScales[first.periodScales.length - 1] / second.periodScales[0];
+  return createHopRange(
+    first.startHop,
+    first.periodScales.concat(second.periodScales.map(scale => scale * factor)),
+  );
+}
+
 function mergeSameTempos(ranges: readonly TempoRange[]): HopRange[] {
   const mergedRanges: HopRange[] = [];
   ranges.forEach((range, index) => {
@@ -123,14 +141,10 @@ function mergeSameTempos(ranges: readonly TempoRange[]): HopRange[] {
       getEndHop(previous) === range.startHop &&
       isSameTempo(previous, range)
     ) {
-      mergedRanges[mergedRanges.length - 1].periodScales.push(
-        ...range.periodScales,
-      );
+      const lastIndex = mergedRanges.length - 1;
+      mergedRanges[lastIndex] = joinRanges(mergedRanges[lastIndex], range);
     } else {
-      mergedRanges.push({
-        startHop: range.startHop,
-        periodScales: [...range.periodScales],
-      });
+      mergedRanges.push(range);
     }
   });
   return mergedRanges;

@@ -22,6 +22,18 @@ const OCTAVE_COST = 0.33;
 const SUBDIVISION_WEIGHT = 0.22;
 /** Dancers count a waltz in threes, not in pairs of beats. */
 const HEMIOLA_COST = 0.2;
+/** Dancers count a 3-3-2 rhythm by its beats, not by its dotted notes. */
+const DOTTED_COST = 0.4;
+
+function measureBarRepetition(
+  correlations: Float32Array,
+  period: number,
+): number {
+  return Math.max(
+    interpolateAt(correlations, 3 * period),
+    interpolateAt(correlations, 4 * period),
+  );
+}
 
 /** How strongly the rhythm repeats after a beat, two beats and a bar. */
 export function measureSalience(
@@ -30,10 +42,7 @@ export function measureSalience(
 ): number {
   const beat = interpolateAt(correlations, period);
   const twoBeats = interpolateAt(correlations, 2 * period);
-  const bar = Math.max(
-    interpolateAt(correlations, 3 * period),
-    interpolateAt(correlations, 4 * period),
-  );
+  const bar = measureBarRepetition(correlations, period);
   return (beat + twoBeats + bar) / 3;
 }
 
@@ -45,6 +54,22 @@ function measureSubdivision(
   const halves = interpolateAt(correlations, period / 2);
   const thirds = interpolateAt(correlations, (2 * period) / 3);
   return halves - Math.max(0, Math.min(halves, thirds));
+}
+
+/**
+ * Positive if `period` is a dotted note of a 3-3-2 rhythm, which repeats after
+ * 8/3 or 16/3 such notes instead of after three or four.
+ */
+function measureDottedFeel(correlations: Float32Array, period: number): number {
+  const dottedRepetition = Math.max(
+    interpolateAt(correlations, (8 * period) / 3),
+    interpolateAt(correlations, (16 * period) / 3),
+  );
+  return dottedRepetition - measureBarRepetition(correlations, period);
+}
+
+function findMaxCorrelation(correlations: Float32Array): number {
+  return Math.max(...correlations.subarray(Math.floor(PERIODS[0])));
 }
 
 /** True if `period` spans two beats of a fast waltz, against its bar lines. */
@@ -71,9 +96,7 @@ export function createPeriodScorer(
   correlations: Float32Array,
 ): (period: number) => number {
   const maxSalience = Math.max(...listSaliences(correlations));
-  const maxCorrelation = Math.max(
-    ...correlations.subarray(Math.floor(PERIODS[0])),
-  );
+  const maxCorrelation = findMaxCorrelation(correlations);
   return period => {
     const octaves = Math.log2(FRAMES_PER_MINUTE / period / PREFERRED_BPM);
     const subdivision =
@@ -95,5 +118,12 @@ export function choosePeriod(correlations: Float32Array): number | undefined {
       ? [period + PERIOD_STEP * findPeakOffset(saliences, index)]
       : [],
   );
-  return maxBy(peakPeriods, createPeriodScorer(correlations));
+  const scorePeriod = createPeriodScorer(correlations);
+  const maxCorrelation = findMaxCorrelation(correlations);
+  return maxBy(
+    peakPeriods,
+    period =>
+      scorePeriod(period) -
+      (DOTTED_COST * measureDottedFeel(correlations, period)) / maxCorrelation,
+  );
 }

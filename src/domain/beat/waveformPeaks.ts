@@ -29,7 +29,7 @@ function findMaxAmplitude(
       maximum = -sample;
     }
   }
-  return maximum;
+  return Number.isFinite(maximum) ? maximum : 0;
 }
 
 export function* measureAmplitudes(samples: Float32Array): Task<Amplitudes> {

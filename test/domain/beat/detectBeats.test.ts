@@ -2,10 +2,17 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import {listDisplayedBeats} from '../../../bench/beats/displayedBeats';
 import {runTask} from '../../../bench/beats/runTask';
-import {HOUSE} from '../../../dev/samples/generator/music/grooves';
+import {HOUSE, POP} from '../../../dev/samples/generator/music/grooves';
 import {detectBeats} from '../../../src/domain/beat/detectBeats';
 import {countAt} from '../../../src/domain/count/countAt';
 import {MAX_BPM, MIN_BPM} from '../../../src/domain/count/types';
+import {
+  matchCounted,
+  matchRest,
+  matchTime,
+  matchWithin,
+  runDetection,
+} from './detection';
 import {
   concatenateSignals,
   createDrone,
@@ -16,30 +23,6 @@ import {
   createWaltz,
   createWarpedMusic,
 } from './signals';
-
-function runDetection(...signals) {
-  return runTask(detectBeats(concatenateSignals(...signals)));
-}
-
-function matchWithin(expected, tolerance) {
-  return expect.closeTo(expected, -Math.log10(2 * tolerance));
-}
-
-function matchTime(expectedMs) {
-  return matchWithin(expectedMs, 20);
-}
-
-function matchRest(startMs) {
-  return {kind: 'rest', startMs: matchTime(startMs)};
-}
-
-function matchCounted(startMs, bpm) {
-  return {
-    kind: 'counted',
-    startMs: matchTime(startMs),
-    bpm: matchWithin(bpm, 0.1),
-  };
-}
 
 describe('steady music', () => {
   test.each([72, 84.6, 97.35, 120, 127.5, 143.21, 160])(
@@ -87,6 +70,19 @@ describe('steady music', () => {
     );
   });
 
+  test('is counted in beats, not in the dotted notes of its rhythm', () => {
+    const pattern = 'x..x..x..x..x...';
+    const groove = {
+      chords: POP.chords,
+      drums: {kick: pattern, closedHat: 'x'},
+      keys: pattern,
+    };
+    const {sections} = runDetection(
+      createMusic({bpm: 105, beatCount: 32, groove}),
+    );
+    expect(sections).toMatchObject([matchCounted(0, 105)]);
+  });
+
   test('is found when quiet and noisy', () => {
     const noise = createNoise(16);
     const music = createMusic({bpm: 120, beatCount: 32});
@@ -121,6 +117,21 @@ describe('the first 1', () => {
     );
     expect(sections).toMatchObject([matchRest(0), matchCounted(12_000, 104.5)]);
     expect(countAt(sections, 12_050)).toMatchObject({eight: 1, count: 1});
+  });
+
+  test('is marked by the bass if the harmony never changes', () => {
+    const groove = {
+      chords: POP.chords.slice(0, 1),
+      drums: {kick: 'x...', snare: '....x...'},
+      bass: '0-..............',
+      keys: 'x-..x-..x-..x-..',
+    };
+    const {sections} = runDetection(
+      createMusic({bpm: 120, beatCount: 14, skippedBeats: 1.5, groove}),
+    );
+    expect(listDisplayedBeats(sections, 4000).downbeatsMs).toEqual(
+      [1250, 3250].map(matchTime),
+    );
   });
 
   test('stays on a bar line in a clip that starts mid-bar', () => {

@@ -22,3 +22,12 @@ test('inaudible sound is not amplified', () => {
 test('an empty recording has no peaks', () => {
   expect(runTask(computeWaveformPeaks(createSilence(0)))).toEqual([]);
 });
+
+test('an infinite sample does not flatten the other peaks', () => {
+  const samples = createSignal(1, () => 0.5);
+  samples[0] = Infinity;
+  expect(runTask(computeWaveformPeaks(samples))).toEqual([
+    0,
+    ...Array(99).fill(255),
+  ]);
+});
