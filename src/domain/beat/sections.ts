@@ -71,6 +71,14 @@ function createRest(
   return createSection({kind: 'rest', startMs, bpm, beatsPerCount});
 }
 
+/** Where the rest after a section starts. A lone final hit on a 1 opens no eight. */
+function getRestStartMs({section, endMs}: BoundedSection): number {
+  const lastIndex = countBeats(section, endMs) - 1;
+  return lastIndex > 0 && getCountNumber(section, lastIndex) === 1
+    ? getStepTimeMs(section, lastIndex)
+    : endMs;
+}
+
 /** A pickup of up to "5, 6, 7, 8" stays in the rest, where the lead-in counts it. */
 function startAfterRest(
   {section, endMs}: BoundedSection,
@@ -97,10 +105,11 @@ function startRecording({section, endMs}: BoundedSection): CountSection[] {
 
 function followSection(
   {section, endMs}: BoundedSection,
-  previousEndMs: number,
+  previous: BoundedSection,
 ): CountSection[] {
+  const previousEndMs = previous.endMs;
   if (getBeatPosition(section, previousEndMs) < -1) {
-    return startAfterRest({section, endMs}, previousEndMs);
+    return startAfterRest({section, endMs}, getRestStartMs(previous));
   }
   const gapMs = section.startMs - previousEndMs;
   if (gapMs <= 0 || gapMs > SAME_BEAT_MS) {
@@ -124,13 +133,17 @@ export function buildSections(
     sections.push(
       ...(sections.length === 0
         ? startRecording(bounded)
-        : followSection(bounded, endMs)),
+        : followSection(bounded, {
+            section: sections[sections.length - 1],
+            endMs,
+          })),
     );
     const added = sections[sections.length - 1];
     endMs = getStepTimeMs(added, countBeats(added, bounded.endMs));
   }
   if (durationMs - endMs > SAME_BEAT_MS) {
-    sections.push(createRest(sections[sections.length - 1], endMs));
+    const section = sections[sections.length - 1];
+    sections.push(createRest(section, getRestStartMs({section, endMs})));
   }
   return sections;
 }

@@ -1,5 +1,11 @@
 import {matchCounted, matchRest, runDetection} from './detection';
-import {createDrone, createMusic, createNoise, createSpeech} from './signals';
+import {
+  createDrone,
+  createMusic,
+  createNoise,
+  createSilence,
+  createSpeech,
+} from './signals';
 
 const music = createMusic({bpm: 120, beatCount: 32});
 
@@ -34,4 +40,12 @@ test('room noise before the music is a rest', () => {
 test('speech after the music is a rest', () => {
   const {sections} = runDetection(music, createSpeech(6));
   expect(sections).toMatchObject([matchCounted(0, 120), {kind: 'rest'}]);
+});
+
+test('a lone final hit on a 1 opens no eight', () => {
+  const {sections} = runDetection(
+    createMusic({bpm: 120, beatCount: 33}),
+    createSilence(4),
+  );
+  expect(sections).toMatchObject([matchCounted(0, 120), matchRest(16_000)]);
 });
