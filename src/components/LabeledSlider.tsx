@@ -1,4 +1,4 @@
-import Slider from '@react-native-community/slider';
+import Slider, {type SliderRef} from '@react-native-community/slider';
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
@@ -39,7 +39,7 @@ export function LabeledSlider({
   const palette = usePalette();
   const [draftValue, setDraftValue] = useState<number | null>(null);
   // Without a ref from its parent, the slider loses its bounds on each render.
-  const sliderRef = useRef(null);
+  const sliderRef = useRef<Slider & SliderRef>(null!);
   const displayedValue = draftValue ?? value;
 
   /** Native sliders report single-precision values, such as 0.550000012. */

@@ -27,8 +27,8 @@ export async function dragSetItemToTop(
   const handle = getButton(page, `Reorder ${moveName}`);
   const firstRow = page.getByTestId('set-item').first();
   await handle.hover();
-  const handleBox = await handle.boundingBox();
-  const firstRowBox = await firstRow.boundingBox();
+  const handleBox = (await handle.boundingBox())!;
+  const firstRowBox = (await firstRow.boundingBox())!;
 
   await page.mouse.down();
   // The list raises the row once the drag has begun.
@@ -37,7 +37,7 @@ export async function dragSetItemToTop(
     steps: 20,
   });
   await expect
-    .poll(async () => (await firstRow.boundingBox()).y)
+    .poll(async () => (await firstRow.boundingBox())!.y)
     .toBeGreaterThan(firstRowBox.y + 20);
   await page.mouse.up();
   await expect(firstRow).toContainText(moveName);
