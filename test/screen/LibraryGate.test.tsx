@@ -9,6 +9,7 @@ import {WRITE_RETRY_INTERVAL_MS} from '../../src/screen/Recovery/SaveMonitor';
 import {ServicesContext} from '../../src/services/ServicesContext';
 import {i18n} from '../../src/utils/i18n';
 import {createDevice, flushPromises} from '../core/persistence/device';
+import {advanceTime} from '../support/interactions';
 import {buildMove} from '../support/records';
 import {createTestServices} from '../support/services';
 
@@ -54,8 +55,6 @@ async function enterBackground() {
   await act(flushPromises);
 }
 
-const advanceTime = durationMs =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const damageMove = () =>
   device.keyValueStore.entries.set(`moves/${move.id}`, '{');
 

@@ -5,17 +5,13 @@ import {
   within,
 } from '@testing-library/react-native';
 import {TextInput} from 'react-native';
-import {openLibrary} from '../../src/core/persistence/openLibrary';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {buildCountNote} from '../support/classRoutine';
-import {
-  chooseSheetAction,
-  pressButton,
-  typeText,
-} from '../support/interactions';
+import {pressButton, typeText} from '../support/interactions';
 import {openWorkbook} from '../support/openWorkbook';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {readStoredState} from '../support/storedState';
 
 /** Returns a function that reads the stored count notes. */
 async function renderCountSheet(countNotes = []) {
@@ -23,8 +19,7 @@ async function renderCountSheet(countNotes = []) {
   const services = await renderApp({actions: [saveRoutine(routine)]});
   await openWorkbook(routine.name, 'Count sheet');
   return async () =>
-    (await openLibrary(services)).store.getState().routines[routine.id]
-      .countNotes;
+    (await readStoredState(services)).routines[routine.id].countNotes;
 }
 
 test("the keyboard's Next key saves the note and moves the same input on", async () => {
@@ -96,7 +91,7 @@ test('opens an eight in the Studio, with its notes beside the count', async () =
   ]);
 
   await pressButton('Options for Eight 2');
-  await chooseSheetAction('Open in the Studio');
+  await pressButton('Open in the Studio');
 
   expect(await screen.findByLabelText('Count notes')).toHaveTextContent(
     'kickNext: ball change (Eight 2 · 3&)',
@@ -110,7 +105,7 @@ test('asks before a copy replaces the notes of another eight', async () => {
   ]);
 
   await pressButton('Options for Eight 1');
-  await chooseSheetAction('Copy notes to another eight');
+  await pressButton('Copy notes to another eight');
   await pressButton(/0:04 · 1 note$/);
   expect(screen.getByText('Its 1 note will be deleted.')).toBeOnTheScreen();
   await pressButton('Replace');

@@ -5,8 +5,6 @@ import {pressButton} from '../support/interactions';
 import {openWorkbook} from '../support/openWorkbook';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
-import {createTestServices} from '../support/services';
-import {createSubscription} from '../support/services/billing';
 
 const MEASUREMENT = {
   frameHeightPx: 50,
@@ -15,9 +13,7 @@ const MEASUREMENT = {
 
 async function openHandout(plan = 'annual') {
   const routine = buildRoutine({name: 'AC/DC', musicDurationMs: 8000});
-  const services = createTestServices();
-  services.billing.appStore.subscription = createSubscription(plan);
-  await renderApp({actions: [saveRoutine(routine)], services});
+  const services = await renderApp({actions: [saveRoutine(routine)], plan});
   await openWorkbook(routine.name);
   await pressButton('Class PDF');
   return services;

@@ -1,13 +1,13 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {readStoredState} from '../../src/core/persistence/readLibrary';
 import {saveMoveDraft} from '../../src/core/slices/moveDrafts.slice';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {saveSet} from '../../src/core/slices/sets.slice';
 import times from 'lodash/times';
-import {chooseSheetAction, pressButton} from '../support/interactions';
+import {pressButton} from '../support/interactions';
 import {buildMove, buildRoutine, buildSet} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {readStoredState} from '../support/storedState';
 
 test('a search without matches offers to show all moves', async () => {
   await renderApp({actions: [saveMove(buildMove({name: 'Jack'}))]});
@@ -37,7 +37,7 @@ test('discarding unsaved changes keeps the saved move', async () => {
   await pressButton('Discard');
 
   await waitFor(async () => {
-    const {moves, moveDrafts} = await readStoredState(services.keyValueStore);
+    const {moves, moveDrafts} = await readStoredState(services);
     expect({moves, moveDrafts}).toEqual({
       moves: {[move.id]: move},
       moveDrafts: {},
@@ -98,7 +98,7 @@ test('the clipboard is read only on a tap of Paste', async () => {
   const services = await renderApp();
   const readText = jest.spyOn(services.clipboard, 'readText');
   await pressButton('Add a move');
-  await chooseSheetAction(/^Paste link/);
+  await pressButton(/^Paste link/);
   expect(readText).not.toHaveBeenCalled();
 
   await pressButton('Paste');
@@ -117,7 +117,7 @@ test.each([
   });
   jest.spyOn(services.clipboard, 'readText').mockResolvedValue(clipboardText);
   await pressButton('Add a move');
-  await chooseSheetAction(/^Paste link/);
+  await pressButton(/^Paste link/);
 
   await pressButton('Paste');
 

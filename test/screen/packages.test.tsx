@@ -1,16 +1,6 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from '../../App';
-import {
-  chooseSheetAction,
-  pressButton,
-  typeText,
-} from '../support/interactions';
+import {pressButton, pressText, typeText} from '../support/interactions';
 import {
   editPackage,
   readVersion1Package,
@@ -18,7 +8,6 @@ import {
 } from '../support/packageFiles';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
-import {createSubscription} from '../support/services/billing';
 import {SHARED_ACTIONS} from '../support/sharedRoutine';
 
 // Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
@@ -26,7 +15,6 @@ jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
 );
 
-const WAIT_OPTIONS = {timeout: 20_000};
 const MOVE_PACKAGE = editPackage(({manifest, moves}) =>
   Object.assign(manifest, {
     type: 'move',
@@ -35,9 +23,7 @@ const MOVE_PACKAGE = editPackage(({manifest, moves}) =>
 );
 
 async function renderLibrary(plan = 'annual') {
-  const services = createTestServices();
-  services.billing.appStore.subscription = createSubscription(plan);
-  await renderApp({actions: SHARED_ACTIONS, services});
+  const services = await renderApp({actions: SHARED_ACTIONS, plan});
   writeSharedFiles(services.files);
   return services;
 }
@@ -48,8 +34,8 @@ async function shareMove() {
 }
 
 async function openSetEditor() {
-  await act(async () => fireEvent.press(screen.getByText('Sets')));
-  await act(async () => fireEvent.press(screen.getByText('Warm-up')));
+  await pressText('Sets');
+  await pressText('Warm-up');
 }
 
 async function receiveFile(
@@ -73,7 +59,7 @@ test("Share offers a file with the move's name", async () => {
   const {share} = await renderLibrary();
 
   await shareMove();
-  await screen.findByText(/^Share file/, {}, WAIT_OPTIONS);
+  await screen.findByText(/^Share file/);
   await pressButton(/^Share file/);
 
   expect(share.shareFile).toHaveBeenCalledWith(
@@ -89,7 +75,7 @@ test('a failed cut names the move', async () => {
   await shareMove();
 
   expect(
-    await screen.findByText(/“Pas de bourrée” is missing/, {}, WAIT_OPTIONS),
+    await screen.findByText(/“Pas de bourrée” is missing/),
   ).toBeOnTheScreen();
 });
 
@@ -100,7 +86,7 @@ test('sharing a set saves its edits first', async () => {
 
   await pressButton('Share');
 
-  await screen.findByText(/^Share file/, {}, WAIT_OPTIONS);
+  await screen.findByText(/^Share file/);
   expect(screen.getByRole('heading', {name: 'Cool-down'})).toBeOnTheScreen();
 });
 
@@ -111,7 +97,7 @@ test('a picked file is previewed', async () => {
   );
 
   await pressButton('Add a move');
-  await chooseSheetAction(/Open a shared file/);
+  await pressButton(/Open a shared file/);
   await pressButton('Choose a file');
 
   expect(await screen.findByText('4 items')).toBeOnTheScreen();
@@ -125,9 +111,7 @@ test('a file that starts the app is previewed', async () => {
 
   render(<App services={services} />);
 
-  expect(
-    await screen.findByText('4 items', {}, WAIT_OPTIONS),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('4 items')).toBeOnTheScreen();
 });
 
 test('an invalid file is refused, and its copy is released', async () => {

@@ -1,14 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {readStoredState} from '../../src/core/persistence/readLibrary';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveSet} from '../../src/core/slices/sets.slice';
-import {
-  chooseSheetAction,
-  pressButton,
-  typeText,
-} from '../support/interactions';
+import {pressButton, typeText} from '../support/interactions';
 import {buildMove, buildSet} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {readStoredState} from '../support/storedState';
 
 // Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
 jest.mock('react-native-draggable-flatlist', () =>
@@ -40,7 +36,7 @@ test('a new set is saved with its fields and a repeated move', async () => {
   }
   await screen.findByRole('button', {name: /^Drills/});
 
-  const {sets} = await readStoredState(services.keyValueStore);
+  const {sets} = await readStoredState(services);
   expect(Object.values(sets).at(-1)).toMatchObject({
     suggestedMusic: 'Deep house',
     startBpm: 93.5,
@@ -74,7 +70,7 @@ test('removing a move renumbers the rest', async () => {
   await openSetEditor();
 
   await pressButton('Options for Jack');
-  await chooseSheetAction('Remove from set');
+  await pressButton('Remove from set');
 
   expect(screen.getByTestId('set-item')).toHaveTextContent(/1\. Farmer/);
 });
@@ -109,6 +105,6 @@ test('deleting a set keeps its moves', async () => {
   await pressButton('Delete');
   await screen.findByText('Build your first set');
 
-  const {moves} = await readStoredState(services.keyValueStore);
+  const {moves} = await readStoredState(services);
   expect(Object.values(moves)).toEqual([jack, farmer]);
 });

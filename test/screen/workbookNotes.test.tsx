@@ -1,13 +1,13 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState, DeviceEventEmitter, Modal} from 'react-native';
-import {openLibrary} from '../../src/core/persistence/openLibrary';
+import {AppState, DeviceEventEmitter} from 'react-native';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {saveWorkbook} from '../../src/core/slices/workbooks.slice';
-import {pressButton} from '../support/interactions';
+import {emitAppState, pressButton} from '../support/interactions';
 import {openWorkbook} from '../support/openWorkbook';
 import {buildMove, buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
+import {readStoredState} from '../support/storedState';
 import {buildClip} from '../support/timelineRecords';
 
 const placedMove = buildMove({name: 'Shuffle'});
@@ -32,16 +32,6 @@ function postFromPage(message) {
 
 function getLastHostMessage({htmlView}) {
   return JSON.parse(htmlView.postMessage.mock.lastCall[0]);
-}
-
-/** Sends the `onDismiss` event of iOS, which the mocked Modal never does. */
-function dismissSheet(title) {
-  fireEvent(
-    screen
-      .UNSAFE_getAllByType(Modal)
-      .findLast(modal => modal.props['aria-label'] === title),
-    'dismiss',
-  );
 }
 
 async function openNotes(html = HTML) {
@@ -88,8 +78,8 @@ test('the edits of a restarted page are saved', async () => {
   await pressButton('Back');
 
   await waitFor(async () => {
-    const {store} = await openLibrary(services);
-    expect(store.getState().workbooks[routine.id].html).toBe('<p>turn!</p>');
+    const {workbooks} = await readStoredState(services);
+    expect(workbooks[routine.id].html).toBe('<p>turn!</p>');
   });
 });
 
@@ -98,17 +88,13 @@ test('an edit that arrives in the background is saved without a timer', async ()
   const {currentState} = AppState;
   AppState.currentState = 'background';
   jest.useFakeTimers();
-  await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('background'),
-    );
-  });
+  await emitAppState('background');
   await act(async () => postFromPage(CHANGE));
   jest.useRealTimers();
   AppState.currentState = currentState;
 
-  const {store} = await openLibrary(services);
-  expect(store.getState().workbooks[routine.id].html).toBe('<p>turn</p>');
+  const {workbooks} = await readStoredState(services);
+  expect(workbooks[routine.id].html).toBe('<p>turn</p>');
 });
 
 test('the keyboard replaces the dock, and leaves the toolbar and Play', async () => {
@@ -128,7 +114,6 @@ test('a picked count reaches the page as a chip', async () => {
   await pressButton('Insert a count');
   fireEvent.press(await screen.findByRole('radio', {name: '3&'}));
   await pressButton('Insert Eight 1 · 3&');
-  dismissSheet('Insert a count');
   await waitFor(() =>
     expect(getLastHostMessage(services).chip).toMatchObject({
       type: 'count',
@@ -154,7 +139,6 @@ test('a picked move reaches the page as a chip', async () => {
   const services = await openNotes();
   await pressButton('Insert a move');
   await pressButton(/Jack/);
-  dismissSheet('Choose a move');
   expect(getLastHostMessage(services).chip).toEqual({
     type: 'move',
     id: move.id,

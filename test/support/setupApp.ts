@@ -1,3 +1,4 @@
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock(
@@ -20,3 +21,5 @@ jest.mock('react-native-audio-api', () =>
 jest.mock('toggle-switch-react-native', () => 'ToggleSwitch');
 
 setUpTests();
+// The first render of a screen also transforms its modules, which takes seconds.
+configure({asyncUtilTimeout: 30_000});

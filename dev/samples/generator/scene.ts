@@ -62,7 +62,7 @@ export function renderVideoTrack(
   );
 }
 
-export function renderAudioTrack({
+function renderAudioTrack({
   firstBeatMs,
   bpm,
   groove,

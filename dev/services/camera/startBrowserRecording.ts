@@ -8,7 +8,7 @@ import {
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
-import {createTaskQueue} from '../../../src/core/persistence/taskQueue';
+import {createTaskQueue} from '../../../src/core/taskQueue';
 import type {
   Recording,
   RecordingEndReason,

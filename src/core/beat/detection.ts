@@ -48,7 +48,7 @@ function runJob(owner: CountOwner, job: DetectionJob): AppThunk<Promise<void>> {
   return async (dispatch, getState, {soundJobs}) => {
     const {mediaPath, controller} = job;
 
-    /** Cancels the job first if its owner is gone or has other media. */
+    /** Cancels the job first if its owner was deleted or has other media. */
     function checkJobIsCurrent(): boolean {
       const currentPath = getSoundPath(selectCountedRecord(getState(), owner));
       if (!controller.signal.aborted && currentPath !== mediaPath) {

@@ -1,4 +1,4 @@
-import {createTaskQueue, type EnqueueTask} from '../persistence/taskQueue';
+import {createTaskQueue, type EnqueueTask} from '../taskQueue';
 import type {DetectionJob, WaveformRequest} from './types';
 
 /** The transient state of sound analysis, which is never persisted. */

@@ -6,12 +6,13 @@ import type {
   PrintDocument,
 } from '../../domain/document/types';
 import {classifyWriteError} from '../persistence/storageFull';
-import {createTaskQueue} from '../persistence/taskQueue';
+import {rejectOnTimeout} from '../rejectOnTimeout';
 import type {AppThunk} from '../store';
+import {createTaskQueue} from '../taskQueue';
 import {createExportPath, discardExport} from './exports';
 
 /** On iOS, a conversion never settles when its web process is terminated. */
-export const PDF_TIMEOUT_MS = 60_000;
+const PDF_TIMEOUT_MS = 60_000;
 
 export interface PdfFile {
   path: string;
@@ -20,16 +21,6 @@ export interface PdfFile {
 
 // The native converter has a single web view and a single pending promise.
 const enqueueConversion = createTaskQueue();
-
-function rejectOnTimeout(conversion: Promise<void>): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`writePdf timed out after ${PDF_TIMEOUT_MS} ms`)),
-      PDF_TIMEOUT_MS,
-    );
-    conversion.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /** Rejects with `StorageFullError` on a full disk. */
 export function createPdf(
@@ -47,7 +38,10 @@ export function createPdf(
     const path = dispatch(createExportPath(printDocument.fileName, 'pdf'));
     try {
       await enqueueConversion(() =>
-        rejectOnTimeout(services.pdf.writePdf(html, pageSize, path)),
+        rejectOnTimeout(
+          services.pdf.writePdf(html, pageSize, path),
+          PDF_TIMEOUT_MS,
+        ),
       );
     } catch (cause) {
       const error = await classifyWriteError(services.files, cause);

@@ -22,11 +22,11 @@ export interface ImportOptions<Inspection> extends CopySource {
   /** Without the dot. See `getFileExtension`. */
   extension: string;
   /** Checks the staged copy. A rejection fails the import with that error. */
-  inspect?(stagedPath: string): Promise<Inspection>;
+  inspectFile?(stagedPath: string): Promise<Inspection>;
 }
 
 export interface ImportedMedia<Inspection> extends FileEntry {
-  /** The result of `inspect`. */
+  /** The result of `inspectFile`. */
   inspection: Inspection;
 }
 
@@ -83,7 +83,7 @@ export function importMediaFile<Inspection = undefined>(
       await assertFreeSpace(files);
       options.onProgress?.(1);
 
-      const inspection = (await options.inspect?.(stagedPath)) as Inspection;
+      const inspection = (await options.inspectFile?.(stagedPath)) as Inspection;
       assertNotAborted(options.signal);
       await files.moveFile(stagedPath, path);
       return {path, sizeBytes, inspection};

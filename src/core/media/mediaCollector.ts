@@ -3,8 +3,8 @@ import noop from 'lodash/noop';
 import type {Services} from '../../services';
 import type {FileEntry} from '../../services/files';
 import {RELEASED_KEY_PREFIX} from '../persistence/format';
-import {createTaskQueue} from '../persistence/taskQueue';
 import type {RootState} from '../rootReducer';
+import {createTaskQueue} from '../taskQueue';
 import {
   getWaveformPath,
   isMediaPath,

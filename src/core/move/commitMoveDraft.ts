@@ -13,7 +13,7 @@ export class MoveLimitError extends Error {
   override name = 'MoveLimitError';
 }
 
-export function selectMoveQuota(state: RootState): number {
+function selectMoveQuota(state: RootState): number {
   return getRemainingQuota(
     'moves',
     Object.keys(state.moves).length,

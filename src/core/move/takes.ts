@@ -55,7 +55,7 @@ function createTakeDraft(
 
 /**
  * Starts recording. The take becomes a draft however it ends, even if the
- * screen is gone by then. Rejects with `StorageFullError` on a full disk.
+ * screen has unmounted. Rejects with `StorageFullError` on a full disk.
  */
 export function startTake(
   recorder: CameraRecorder,

@@ -59,14 +59,14 @@ export function importVideoSource(
 ): AppThunk<Promise<MoveSource>> {
   return async (dispatch, _getState, {services: {files}}) => {
     let inspection: VideoInspection | undefined;
-    async function inspect(stagedPath: string): Promise<VideoInspection> {
+    async function inspectFile(stagedPath: string): Promise<VideoInspection> {
       inspection = await dispatch(inspectVideo(stagedPath));
       return inspection;
     }
 
     try {
       const video = await dispatch(
-        importMediaFile({...copySource, extension: VIDEO_EXTENSION, inspect}),
+        importMediaFile({...copySource, extension: VIDEO_EXTENSION, inspectFile}),
       );
       const {durationMs, stagedCoverPath} = video.inspection;
       const coverPath = await dispatch(adoptMediaFile(stagedCoverPath)).catch(

@@ -22,7 +22,7 @@ import {
 import type {AppThunk} from '../store';
 import {unpackFiles, type PackageArchive} from './unpackFiles';
 
-/** The largest package, with room for the zip's own headers. */
+/** The largest package, plus a margin for the zip's own headers. */
 const MAX_ARCHIVE_BYTES = MAX_PACKAGE_BYTES + 8 * 1024 ** 2;
 
 export interface OpenedPackage {
@@ -84,16 +84,16 @@ export function openPackage(
     try {
       const archivePath = `${directory}/package.zip`;
       const archive = await copyArchive(services, source, archivePath);
-      const unpack = (names: string[]): Promise<Map<string, string>> =>
+      const unpackEntries = (names: string[]): Promise<Map<string, string>> =>
         unpackFiles(services, archive, names, `${directory}/preview`);
 
-      const [manifestPath] = (await unpack([MANIFEST_NAME])).values();
+      const [manifestPath] = (await unpackEntries([MANIFEST_NAME])).values();
       // A phone rejects bytes that are not UTF-8, which makes the manifest invalid.
       const manifest = parseManifest(
         await services.files.readFile(manifestPath, 'utf8').catch(() => ''),
       );
       assertMediaListed(manifest.items, archive);
-      const coverPaths = await unpack(listCovers(manifest.items));
+      const coverPaths = await unpackEntries(listCovers(manifest.items));
       assertNotAborted(source.signal);
       const preview = createPreview(manifest, coverPaths);
       return {directory, archive, manifest, preview};

@@ -8,10 +8,10 @@ import {createSoundJobs} from '../beat/soundJobs';
 import {createMediaCollector} from '../media/mediaCollector';
 import {rootReducer, type RootState} from '../rootReducer';
 import {createAppStore, type AppStore} from '../store';
+import {createTaskQueue} from '../taskQueue';
 import {SLICE_NAMES} from './format';
 import {createRecordWriter} from './recordWriter';
 import {writeSnapshot} from './snapshots';
-import {createTaskQueue} from './taskQueue';
 import type {ActionFactory, Persistence, StoredLibrary} from './types';
 
 export interface PersistedStore {

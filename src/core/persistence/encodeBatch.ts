@@ -9,7 +9,7 @@ import {
 import {FORMAT_VERSION} from './migrations';
 
 /** In UTF-16 code units: at most 750 kB. Android cannot read a 2 MB row. */
-export const MAX_VALUE_LENGTH = 250_000;
+const MAX_VALUE_LENGTH = 250_000;
 
 export interface Batch {
   entries: Record<string, string>;

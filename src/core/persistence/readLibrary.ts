@@ -1,5 +1,4 @@
 import type {KeyValueStore} from '../../services/keyValueStore';
-import type {RootState} from '../rootReducer';
 import {
   CHUNK_COUNT_PREFIX,
   getChunkKey,
@@ -134,15 +133,4 @@ export async function readLibrary(
     version: header?.version,
     revision: header?.revision ?? 0,
   };
-}
-
-/** The persisted state, without side effects. Rejects unless it is intact. */
-export async function readStoredState(
-  keyValueStore: KeyValueStore,
-): Promise<RootState> {
-  const {status, state} = await readLibrary(keyValueStore);
-  if (status === 'damaged' || status === 'newerVersion') {
-    throw new Error(`Cannot read a stored library with status "${status}"`);
-  }
-  return state;
 }

@@ -1,6 +1,6 @@
 import type {Services} from '../../services';
-import type {KeyValueStore} from '../../services/keyValueStore';
 import {writeFileAtomically} from '../media/staging';
+import {rejectOnTimeout} from '../rejectOnTimeout';
 import type {RootState} from '../rootReducer';
 import {INITIAL_STATE} from './format';
 import {readLibrary, type ReadResult} from './readLibrary';
@@ -12,24 +12,12 @@ import {
 } from './snapshots';
 import {writeLibrary} from './writeLibrary';
 
-export const DAMAGED_DIRECTORY = 'damaged';
+const DAMAGED_DIRECTORY = 'damaged';
 export const RECOVERY_READ_TIMEOUT_MS = 15_000;
 
 export interface RecoveryOptions {
   /** Without this consent, recovery rejects unless a snapshot can be read. */
   isSnapshotOptional?: boolean;
-}
-
-/** Resolves to null when the read fails or times out. */
-function readWithTimeout(
-  keyValueStore: KeyValueStore,
-): Promise<ReadResult | null> {
-  return new Promise(resolve => {
-    const timer = setTimeout(() => resolve(null), RECOVERY_READ_TIMEOUT_MS);
-    readLibrary(keyValueStore)
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
 }
 
 function getRecoveredState(
@@ -77,7 +65,10 @@ export async function recoverLibrary(
   {isSnapshotOptional = false}: RecoveryOptions = {},
 ): Promise<void> {
   const {files, keyValueStore} = services;
-  const stored = await readWithTimeout(keyValueStore);
+  const stored = await rejectOnTimeout(
+    readLibrary(keyValueStore),
+    RECOVERY_READ_TIMEOUT_MS,
+  ).catch(() => null);
   if (stored?.status === 'valid') {
     return;
   }

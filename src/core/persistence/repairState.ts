@@ -76,7 +76,7 @@ function removeMissingMediaReferences(
   }
 }
 
-/** Removes a restored state's references to records and media that are gone. */
+/** Removes a restored state's references to missing records and media. */
 export async function repairReferences(
   files: FileService,
   state: RootState,

@@ -20,9 +20,9 @@ function callBilling(
     }
     // Closing the store's sheet starts a query that may predate the purchase.
     const {entitlement} = getState();
-    const isConfirmedMeanwhile =
+    const isConfirmedDuringQuery =
       entitlement !== initialEntitlement && entitlement.isPro;
-    if (isConfirmedMeanwhile && !result.isPro) {
+    if (isConfirmedDuringQuery && !result.isPro) {
       return 'subscribed';
     }
     dispatch(

@@ -64,7 +64,7 @@ export function pickAndImportMusic(
         uri: file.uri,
         sizeBytes: file.sizeBytes,
         extension: 'audio',
-        inspect: stagedPath => dispatch(inspectMusic(stagedPath)),
+        inspectFile: stagedPath => dispatch(inspectMusic(stagedPath)),
       }),
     ).finally(() => mediaPicker.releaseFile(file.uri));
 

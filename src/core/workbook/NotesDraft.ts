@@ -7,7 +7,7 @@ import {saveWorkbook} from '../slices/workbooks.slice';
 import type {AppStore} from '../store';
 import {addVersion} from './versions';
 
-export const SAVE_INTERVAL_MS = 500;
+const SAVE_INTERVAL_MS = 500;
 export const VERSION_INTERVAL_MS = 10 * 60 * 1000;
 /** A shorter deletion is a typing correction, and gets no version of its own. */
 const MIN_VERSIONED_DELETION_LENGTH = 8;

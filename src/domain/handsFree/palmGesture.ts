@@ -1,7 +1,7 @@
 import {isHandPresent, isOpenPalm} from './openPalm';
 import type {HandReading} from './types';
 
-export const HOLD_DURATION_MS = 600;
+const HOLD_DURATION_MS = 600;
 /** A hold survives blurred frames for this long. */
 const MAX_DROPOUT_MS = 250;
 /** A longer gap between readings means that the camera was stopped. */

@@ -15,7 +15,7 @@ import {UnusableMediaError} from '../media/mediaProblem';
 import {hasSplicedVideo} from '../media/readMp4Layout';
 import {addAudioTrack, addVideoTrack} from './cutTracks';
 
-export const WRITE_CHUNK_BYTES = 2 * 1024 ** 2;
+const WRITE_CHUNK_BYTES = 2 * 1024 ** 2;
 /** Picture and sound alternate in the file at this interval. */
 const INTERLEAVE_MS = 500;
 

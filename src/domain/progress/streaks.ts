@@ -53,7 +53,7 @@ export function getBestStreakDayCount(
   return Math.max(0, ...listStreaks(practices).map(streak => streak.dayCount));
 }
 
-/** A streak stays alive until `today` ends without a counted practice. */
+/** A streak stays current until `today` ends without a counted practice. */
 export function getCurrentStreak(
   practices: readonly PracticeSession[],
   today: LocalDay,

@@ -46,7 +46,7 @@ describe('importMediaFile', () => {
 
   test('returns the inspection of the staged file', async () => {
     const {inspection} = await importClip({
-      inspect: path => device.files.readFile(path, 'utf8'),
+      inspectFile: path => device.files.readFile(path, 'utf8'),
     });
 
     expect(inspection).toBe(CONTENT);
@@ -58,7 +58,7 @@ describe('importMediaFile', () => {
     ['an extension with a path', {extension: 'mp4/../x'}, 'alphanumeric'],
     [
       'a failed inspection',
-      {inspect: () => Promise.reject(new Error('no video track'))},
+      {inspectFile: () => Promise.reject(new Error('no video track'))},
       'no video track',
     ],
   ])('rejects %s and leaves no file', async (_name, options, expectedError) => {

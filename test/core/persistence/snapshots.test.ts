@@ -1,11 +1,11 @@
 import {deleteMove} from '../../../src/core/actions';
 import {openLibrary} from '../../../src/core/persistence/openLibrary';
-import {readStoredState} from '../../../src/core/persistence/readLibrary';
 import {cacheEntitlement} from '../../../src/core/slices/entitlement.slice';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import {savePractice} from '../../../src/core/slices/practices.slice';
 import {saveRoutine} from '../../../src/core/slices/routines.slice';
 import {buildMove, buildPractice, buildRoutine} from '../../support/records';
+import {readStoredState} from '../../support/storedState';
 import {createDevice} from './device';
 
 const move = buildMove();
@@ -85,7 +85,7 @@ describe('an empty store beside a snapshot', () => {
   test('is restored and stored again', async () => {
     await restoreBackup();
 
-    expect((await readStoredState(device.keyValueStore)).moves).toEqual({
+    expect((await readStoredState(device)).moves).toEqual({
       [move.id]: move,
     });
   });

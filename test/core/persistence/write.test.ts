@@ -4,13 +4,13 @@ import {
   confirmSaved,
   StorageFullError,
 } from '../../../src/core/persistence/confirmSaved';
-import {readStoredState} from '../../../src/core/persistence/readLibrary';
 import {saveMoveDraft} from '../../../src/core/slices/moveDrafts.slice';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import {saveSet} from '../../../src/core/slices/sets.slice';
 import {updateSettings} from '../../../src/core/slices/settings.slice';
 import {saveWorkbook} from '../../../src/core/slices/workbooks.slice';
 import {buildMove, buildSet} from '../../support/records';
+import {readStoredState} from '../../support/storedState';
 import {createDevice, flushPromises} from './device';
 
 jest.useFakeTimers();
@@ -36,7 +36,7 @@ describe('a write', () => {
     app.store.dispatch(saveMove(move));
     await jest.advanceTimersByTimeAsync(100);
 
-    const stored = await readStoredState(device.keyValueStore);
+    const stored = await readStoredState(device);
     expect(stored.moves).toEqual({[move.id]: move});
   });
 
@@ -199,7 +199,7 @@ describe('commitAction', () => {
     resumeWrites();
     await flushPromises();
 
-    expect(await readStoredState(device.keyValueStore)).toMatchObject({
+    expect(await readStoredState(device)).toMatchObject({
       moves: {[move.id]: move},
       settings: {clickEnabled: true},
     });

@@ -112,7 +112,7 @@ async function saveDraft({store, draft, expectations}) {
     const previousMove = store.getState().moves[draft.id];
     await store.dispatch(commitMoveDraft(draft.id));
     const move = store.getState().moves[draft.id];
-    // A draft that was discarded meanwhile is not saved.
+    // A draft that was discarded concurrently is not saved.
     if (move && move !== previousMove) {
       // Save does not confirm notes that were typed after it was pressed.
       const editNumber = Math.min(readEditNumber(draft), readEditNumber(move));

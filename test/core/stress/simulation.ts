@@ -4,7 +4,7 @@ import {launchCaptureApp} from '../move/app';
 import {flushPromises} from '../persistence/device';
 
 const MAX_LATENCY_MS = 30;
-const AMPLE_FREE_BYTES = 1024 ** 3;
+const DEFAULT_FREE_BYTES = 1024 ** 3;
 
 function createRandom(seed) {
   const [numbers] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), {
@@ -75,7 +75,7 @@ export async function createSimulation(seed) {
     app: undefined,
     setFault(faultName) {
       faults.writes.restore();
-      files.setFreeBytes(AMPLE_FREE_BYTES);
+      files.setFreeBytes(DEFAULT_FREE_BYTES);
       faultSetups[faultName]();
     },
     /** After `failingWrites`, this is a crash at the first write that failed. */

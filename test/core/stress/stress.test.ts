@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import range from 'lodash/range';
 import times from 'lodash/times';
 import {findOrphanedVideos} from '../../../src/core/media';
-import {readStoredState} from '../../../src/core/persistence/readLibrary';
+import {readStoredState} from '../../support/storedState';
 import {createExpectations} from './expectations';
 import {LIBRARY_EDITS} from './libraryEdits';
 import {MOVE_EDITS} from './moveEdits';
@@ -59,7 +59,7 @@ function runRound({app, device, random}, expectations) {
 }
 
 async function expectNothingLost({app, device}, expectations) {
-  const storedState = await runUntilIdle(readStoredState(device.keyValueStore));
+  const storedState = await runUntilIdle(readStoredState(device));
   const paths = device.files.listAllPaths();
   const referencedPaths = listReferencedPaths([
     storedState,
@@ -81,7 +81,7 @@ async function expectNothingLost({app, device}, expectations) {
 
 async function expectCleanRestart(simulation) {
   const {keyValueStore} = simulation.device;
-  const storedState = await runUntilIdle(readStoredState(keyValueStore));
+  const storedState = await runUntilIdle(readStoredState({keyValueStore}));
 
   await simulation.restartApp();
 

@@ -18,7 +18,7 @@ test.each([
   ['is 0 with no practice', [], '2027-01-05', 0],
   ['includes today', ['2027-01-04', '2027-01-05'], '2027-01-05', 2],
   [
-    "is alive before today's practice",
+    "is current before today's practice",
     ['2027-01-04', '2027-01-05'],
     '2027-01-06',
     2,

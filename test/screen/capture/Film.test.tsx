@@ -1,12 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import {pressLabel, pressText} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {
-  addMoveWith,
-  buildSaveActions,
-  pressLabel,
-  pressText,
-  expectStoredCount,
-} from './steps';
+import {addMoveWith, buildSaveActions, expectStoredCount} from './steps';
 
 async function openFilm(permissionStatuses = {}) {
   const services = await renderApp({actions: buildSaveActions(1)});

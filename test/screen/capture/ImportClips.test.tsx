@@ -1,11 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {pressText} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {
-  addMoveWith,
-  buildSaveActions,
-  pressText,
-  expectStoredCount,
-} from './steps';
+import {addMoveWith, buildSaveActions, expectStoredCount} from './steps';
 
 /** Makes the next picker wait. The returned function delivers a clip. */
 function delayPicker({mediaPicker}) {

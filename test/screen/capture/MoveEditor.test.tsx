@@ -3,17 +3,14 @@ import {saveMoveDraft} from '../../../src/core/slices/moveDrafts.slice';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import {createSteadySections} from '../../../src/domain/count/section';
 import {PaywallScreen} from '../../../src/screen/Paywall/PaywallScreen';
+import {pressLabel, pressText, typeText} from '../../support/interactions';
 import {buildMove} from '../../support/records';
 import {renderApp} from '../../support/renderApp';
 import {
   buildSaveActions,
-  chooseSheetAction,
-  pressLabel,
-  pressText,
   expectStoredCount,
   expectStoredRecords,
   readStoredMove,
-  typeText,
 } from './steps';
 
 const DRAFT = buildMove({name: 'Body roll'});
@@ -107,7 +104,7 @@ test('a picker error shows a message, and keeps the name and tags', async () => 
   await typeText('Tags', 'turns');
 
   await pressText('Attach a clip');
-  await chooseSheetAction('Import clip');
+  await pressText('Import clip');
   expect(await screen.findByText(/couldn't be opened/)).toBeOnTheScreen();
   await pressLabel('Back');
 
@@ -119,7 +116,7 @@ test('a link move becomes a filmed one, with its notes', async () => {
   const services = await openEditor({notes: 'Stay low'});
 
   await pressText('Attach a clip');
-  await chooseSheetAction('Film');
+  await pressText('Film');
   await pressLabel('Start filming');
   await pressLabel('Stop filming');
   await pressText('Keep');

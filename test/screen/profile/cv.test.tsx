@@ -4,9 +4,10 @@ import {deleteRoutine} from '../../../src/core/actions';
 import {saveCvEntry} from '../../../src/core/slices/cvEntries.slice';
 import {saveRoutine} from '../../../src/core/slices/routines.slice';
 import {buildCvEntry} from '../../support/cvRecords';
-import {pressButton, typeText} from '../../support/interactions';
+import {pressButton, pressByRole, typeText} from '../../support/interactions';
 import {buildRoutine} from '../../support/records';
-import {openProfile, pressByRole, readStoredState} from './steps';
+import {readStoredState} from '../../support/storedState';
+import {openProfile} from './steps';
 
 const routine = buildRoutine();
 const linkedEntryActions = [

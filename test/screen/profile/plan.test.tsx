@@ -3,9 +3,13 @@ import moment from 'moment';
 import {AppState} from 'react-native';
 import {cacheEntitlement} from '../../../src/core/slices/entitlement.slice';
 import {NO_SUBSCRIPTION} from '../../../src/domain/plan/entitlement';
-import {pressButton} from '../../support/interactions';
+import {
+  emitAppState,
+  pressButton,
+  pressByRole,
+} from '../../support/interactions';
 import {createSubscription} from '../../support/services/billing';
-import {openSettings, pressByRole} from './steps';
+import {openSettings} from './steps';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 const ANNUAL_STATUS = 'Eightbook Pro, annual';
@@ -31,13 +35,6 @@ function deferResponse(billing, methodName) {
   });
   jest.spyOn(billing, methodName).mockReturnValueOnce(response);
   return result => act(async () => resolveResponse(result));
-}
-
-async function returnToForeground() {
-  const registrations = [...AppState.addEventListener.mock.calls];
-  await act(async () =>
-    registrations.forEach(([, listener]) => listener('active')),
-  );
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
@@ -115,7 +112,7 @@ describe('entitlement', () => {
     const {billing} = await openSettings({plan: 'annual'});
     billing.appStore.subscription = NO_SUBSCRIPTION;
 
-    await returnToForeground();
+    await emitAppState('active');
 
     expect(screen.getByText('Free plan')).toBeOnTheScreen();
   });
@@ -158,7 +155,7 @@ describe('entitlement', () => {
   it('warns when a renewal cannot be confirmed', async () => {
     await openSettings({actions: [cacheExpiredPlan(2)], isReachable: false});
 
-    await returnToForeground();
+    await emitAppState('active');
 
     expect(await screen.findByText(/Go online to keep Pro/)).toBeOnTheScreen();
   });

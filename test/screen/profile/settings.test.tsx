@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton} from '../../support/interactions';
-import {openSettings, pressByRole, readStoredState} from './steps';
+import {pressButton, pressByRole} from '../../support/interactions';
+import {readStoredState} from '../../support/storedState';
+import {openSettings} from './steps';
 
 test.each([
   ['none', 'Black Box', 'blackBox'],

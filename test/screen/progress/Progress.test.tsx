@@ -10,7 +10,7 @@ import {buildMove, buildPractice, buildRoutine} from '../../support/records';
 import {openProgress} from './steps';
 
 async function openInsights(...actions) {
-  await openProgress(actions, {isPro: true});
+  await openProgress(actions, 'annual');
   await pressButton(/^Insights/);
 }
 

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {readStoredState} from '../../../src/core/persistence/readLibrary';
 import {saveTrophy} from '../../../src/core/slices/trophies.slice';
 import {pressButton, typeText} from '../../support/interactions';
+import {readStoredState} from '../../support/storedState';
 import {openProgress} from './steps';
 
 const trophy = {
@@ -36,7 +36,7 @@ test('a new trophy is saved with every field', async () => {
   await pressButton('Save');
   await screen.findByRole('button', {name: /^City Open/});
 
-  const {trophies} = await readStoredState(keyValueStore);
+  const {trophies} = await readStoredState({keyValueStore});
   expect(Object.values(trophies)).toEqual([
     {...trophy, id: expect.any(String)},
   ]);

@@ -1,10 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {readStoredState} from '../../../src/core/persistence/readLibrary';
 import {saveMove} from '../../../src/core/slices/moves.slice';
 import * as toast from '../../../src/utils/toast';
 import {pressButton} from '../../support/interactions';
 import {buildMove} from '../../support/records';
 import {renderApp} from '../../support/renderApp';
+import {readStoredState} from '../../support/storedState';
 
 async function openStudio() {
   const move = buildMove({videoPath: 'media/a.mp4', durationMs: 16_000});
@@ -14,8 +14,8 @@ async function openStudio() {
   return services;
 }
 
-async function listStoredPractices({keyValueStore}) {
-  return Object.values((await readStoredState(keyValueStore)).practices);
+async function listStoredPractices(services) {
+  return Object.values((await readStoredState(services)).practices);
 }
 
 function setElapsedMinutes(minutes: number) {

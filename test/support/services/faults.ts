@@ -1,5 +1,5 @@
 /** Controls how one kind of operation (reads or writes) of a service behaves. */
-export function createFaultInjector(operationName: string) {
+function createFaultInjector(operationName: string) {
   let operationCount = 0;
   let shouldFail = (_operationNumber: number) => false;
   let paused: Promise<void> | undefined;

@@ -10,7 +10,7 @@ interface LabelContext {
   t: TFunction;
 }
 
-/** The chip's current label, or null when its note or move is gone. */
+/** The chip's current label, or null when its note or move was deleted. */
 export function getChipLabel(
   {type, id}: ChipReference,
   {routine, moves, t}: LabelContext,

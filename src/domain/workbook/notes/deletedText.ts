@@ -3,14 +3,14 @@ import {findChangedRange} from './findChangedRange';
 
 // These functions take clean HTML, and return text with its entities intact.
 
-const BLOCK_END = /<\/(?:p|h\d)>|<br>/;
-const PICTURE = /<img data-media="([^"]+)"[^>]*>/g;
-const TAG = /<[^>]*>/g;
+const BLOCK_END_PATTERN = /<\/(?:p|h\d)>|<br>/;
+const PICTURE_PATTERN = /<img data-media="([^"]+)"[^>]*>/g;
+const TAG_PATTERN = /<[^>]*>/g;
 /** U+FFFC, the object replacement character, starts the word for a picture. */
 const PICTURE_PREFIX = '\uFFFC';
 
 function extractText(html: string): string {
-  return html.replace(PICTURE, ` ${PICTURE_PREFIX}$1 `).replace(TAG, '');
+  return html.replace(PICTURE_PATTERN, ` ${PICTURE_PREFIX}$1 `).replace(TAG_PATTERN, '');
 }
 
 function listWords(blocks: readonly string[]): string[] {
@@ -23,8 +23,8 @@ export function isPictureWord(word: string): boolean {
 
 /** The words and pictures of `html` that `laterHtml` no longer has, in order. */
 export function listDeletedWords(html: string, laterHtml: string): string[] {
-  const blocks = html.split(BLOCK_END);
-  const laterBlocks = laterHtml.split(BLOCK_END);
+  const blocks = html.split(BLOCK_END_PATTERN);
+  const laterBlocks = laterHtml.split(BLOCK_END_PATTERN);
   const remainingCounts = new Map<string, number>();
   for (const word of listWords(difference(laterBlocks, blocks))) {
     remainingCounts.set(word, (remainingCounts.get(word) ?? 0) + 1);

@@ -49,7 +49,7 @@ export type HostMessage =
   | {type: 'replaceContent'; html: string}
   | {type: 'focus'}
   | {type: 'blur'}
-  /** A null label marks a chip whose note or move is gone. */
+  /** A null label marks a chip whose note or move was deleted. */
   | {type: 'chipLabels'; labelsById: Record<string, string | null>}
   | {type: 'picture'; name: string; dataUri: string | null}
   | {type: 'pictureStored'; requestId: number; name: string | null};
