@@ -18,8 +18,6 @@ interface FormDateFieldProps {
   label: string;
   placeholder?: string;
   isClearable?: boolean;
-  /** Replaces the form's own error message. */
-  error?: string;
 }
 
 export function FormDateField({
@@ -27,14 +25,13 @@ export function FormDateField({
   label,
   placeholder,
   isClearable = false,
-  error,
 }: FormDateFieldProps): ReactElement {
   const {t} = useTranslation();
   const {DateDialog} = useServices().datePicker;
   const styles = useStyles();
   const [{value}, meta, {setValue}] = useField<string | undefined>(name);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const errorMessage = error ?? (meta.touched ? meta.error : undefined);
+  const errorMessage = meta.touched ? meta.error : undefined;
   const valueText = value
     ? formatDate(value)
     : (placeholder ?? t('progress.dateField.placeholder'));

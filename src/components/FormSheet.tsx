@@ -5,8 +5,7 @@ import {
   type FormikValues,
 } from 'formik';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../hooks/useConfirm';
+import {useConfirmDiscard} from '../hooks/useConfirmDiscard';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
@@ -34,8 +33,7 @@ export function FormSheet<Values extends FormikValues>({
   children,
   ...formConfig
 }: FormSheetProps<Values>): ReactElement {
-  const {t} = useTranslation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [isOpen, setIsOpen] = useState(true);
   const isSubmittedRef = useRef(false);
   const form = useFormik<Values>({
@@ -53,13 +51,7 @@ export function FormSheet<Values extends FormikValues>({
       isSubmittedRef.current ||
       form.isSubmitting ||
       !form.dirty ||
-      (await requestConfirmation({
-        title: t('common.unsavedChanges.title'),
-        message: t('common.unsavedChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
+      (await confirmDiscard());
     if (canFinish) {
       onFinished();
     } else {

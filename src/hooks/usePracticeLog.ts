@@ -1,11 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import useAppState from 'react-native-appstate-hook';
 import {createPracticeRecorder} from '../core/progress/practiceRecorder';
 import {savePractice} from '../core/slices/practices.slice';
 import type {PracticeDetails} from '../domain/progress/practice';
 import {useServices} from '../services/ServicesContext';
 import {useAppNavigation} from './useAppNavigation';
+import {useIsScreenVisible} from './useIsScreenVisible';
 import {useAppDispatch} from './useStore';
 
 interface PracticeLogOptions extends PracticeDetails {
@@ -23,8 +22,7 @@ export function usePracticeLog({
   const {createId} = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const {appState} = useAppState();
-  const isVisible = useIsFocused() && appState !== 'background';
+  const isVisible = useIsScreenVisible();
   const detailsRef = useRef(details);
   const [recorder] = useState(() =>
     createPracticeRecorder({

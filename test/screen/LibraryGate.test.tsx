@@ -74,7 +74,7 @@ test('a retry opens the library after a failed read', async () => {
 });
 
 test('a slow read shows a notice, and then the library', async () => {
-  const resumeReads = device.keyValueStore.reads.pause();
+  const resumeReads = device.keyValueStore.reads.pauseAll();
   await renderGate();
   await advanceTime(SLOW_READ_MS);
   expect(screen.getByText('Still opening your library')).toBeOnTheScreen();
@@ -85,10 +85,10 @@ test('a slow read shows a notice, and then the library', async () => {
 });
 
 test('a slow read that ends after a retry does not replace the store', async () => {
-  const resumeFirstRead = device.keyValueStore.reads.pause();
+  const resumeFirstRead = device.keyValueStore.reads.pauseAll();
   await renderGate();
   await advanceTime(SLOW_READ_MS);
-  device.keyValueStore.reads.restore();
+  device.keyValueStore.reads.clearFaults();
   await pressText('Try again');
   await pressText('Moves: 2');
   resumeFirstRead();
@@ -124,7 +124,7 @@ test('a damaged library without a snapshot keeps its readable records', async ()
 });
 
 test('an unreadable library without a snapshot can start empty', async () => {
-  device.keyValueStore.reads.fail();
+  device.keyValueStore.reads.failAll();
   await device.files.deletePath('snapshots');
   await renderGate();
   await pressText('Start a new library');
@@ -145,12 +145,12 @@ test('a failed recovery is shown', async () => {
 
 test('a failed write is shown until its retry succeeds', async () => {
   await renderGate();
-  device.keyValueStore.writes.fail();
+  device.keyValueStore.writes.failAll();
   await pressText('Moves: 2');
   await advanceTime(WRITE_RETRY_INTERVAL_MS);
   expect(screen.getByText(UNSAVED_NOTICE)).toBeOnTheScreen();
 
-  device.keyValueStore.writes.restore();
+  device.keyValueStore.writes.clearFaults();
   await advanceTime(WRITE_RETRY_INTERVAL_MS);
   expect(screen.queryByText(UNSAVED_NOTICE)).toBeNull();
 });

@@ -83,7 +83,9 @@ export function importMediaFile<Inspection = undefined>(
       await assertFreeSpace(files);
       options.onProgress?.(1);
 
-      const inspection = (await options.inspectFile?.(stagedPath)) as Inspection;
+      const inspection = (await options.inspectFile?.(
+        stagedPath,
+      )) as Inspection;
       assertNotAborted(options.signal);
       await files.moveFile(stagedPath, path);
       return {path, sizeBytes, inspection};

@@ -66,7 +66,11 @@ export function importVideoSource(
 
     try {
       const video = await dispatch(
-        importMediaFile({...copySource, extension: VIDEO_EXTENSION, inspectFile}),
+        importMediaFile({
+          ...copySource,
+          extension: VIDEO_EXTENSION,
+          inspectFile,
+        }),
       );
       const {durationMs, stagedCoverPath} = video.inspection;
       const coverPath = await dispatch(adoptMediaFile(stagedCoverPath)).catch(

@@ -1,11 +1,11 @@
 import {
   createPractice,
   extendPractice,
-  MINUTE_MS,
   resumePractice,
   type PracticeDetails,
   type PracticeSession,
 } from '../../domain/progress/practice';
+import {MINUTE_MS} from '../../domain/timeUnits';
 
 /** The most practice time that a crash can lose. */
 const CHECKPOINT_INTERVAL_MS = 5000;

@@ -1,4 +1,5 @@
 import throttle from 'lodash/throttle';
+import {MINUTE_MS} from '../../domain/timeUnits';
 import {measureEdit} from '../../domain/workbook/notes/deletedText';
 import type {HtmlSplice} from '../../domain/workbook/notes/messages';
 import {listPictureNames} from '../../domain/workbook/notes/references';
@@ -8,7 +9,7 @@ import type {AppStore} from '../store';
 import {addVersion} from './versions';
 
 const SAVE_INTERVAL_MS = 500;
-export const VERSION_INTERVAL_MS = 10 * 60 * 1000;
+export const VERSION_INTERVAL_MS = 10 * MINUTE_MS;
 /** A shorter deletion is a typing correction, and gets no version of its own. */
 const MIN_VERSIONED_DELETION_LENGTH = 8;
 const EMPTY_DOCUMENT_HTML = '<p></p>';

@@ -1,3 +1,4 @@
+import {DAY_MS} from '../timeUnits';
 export const PLAN_IDS = ['annual', 'monthly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
@@ -14,7 +15,7 @@ export interface Entitlement extends Subscription {
 
 export const NO_SUBSCRIPTION: Subscription = {isPro: false, plan: 'none'};
 
-const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 /** A cached entitlement is honoured until `expiresAt` plus three days. */
 export function isPlanActive(entitlement: Entitlement, nowMs: number): boolean {

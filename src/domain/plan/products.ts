@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {DAY_MS} from '../timeUnits';
 import {
   NO_SUBSCRIPTION,
   PLAN_IDS,
@@ -12,7 +13,7 @@ export const PRODUCT_IDS: Record<PlanId, string> = {
   monthly: 'app.eightbook.studio.pro.monthly',
 };
 
-const LEASE_MS = 30 * 24 * 60 * 60 * 1000;
+const LEASE_MS = 30 * DAY_MS;
 
 export interface TrialPeriod {
   count: number;

@@ -3,16 +3,15 @@ import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import {DAY_MS, MINUTE_MS} from '../timeUnits';
 import {
   listCountedIntervals,
-  MINUTE_MS,
   type HealthReadings,
   type PracticeSession,
   type TimeInterval,
 } from './practice';
 
 export const HEART_RATE_BAND_WIDTH = 5;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Outside a workout, a watch measures about every five minutes. */
 const MAX_SAMPLE_RADIUS_MS = 2.5 * MINUTE_MS;
 /** A watch may deliver more samples for this long after a practice. */

@@ -1,8 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
+import {MINUTE_MS} from '../timeUnits';
 import {getLocalDay} from './calendar';
 
-export const MINUTE_MS = 60_000;
 /** After a longer interruption, the next play starts a new practice. */
 const MAX_GAP_MS = 30 * MINUTE_MS;
 const MIN_GAP_MS = 1000;

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import sortedUniqBy from 'lodash/sortedUniqBy';
+import {MINUTE_MS} from '../timeUnits';
 import {countDaysBetween, type LocalDay} from './calendar';
-import {MINUTE_MS, type PracticeSession} from './practice';
+import {type PracticeSession} from './practice';
 
 const MIN_STREAK_PRACTICE_MS = 5 * MINUTE_MS;
 /** A larger rise in UTC offset is a westward crossing of the date line. */

@@ -1,7 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
-import useAppState from 'react-native-appstate-hook';
 import type {VoiceCommand} from '../../domain/handsFree/types';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useServices} from '../../services/ServicesContext';
 import {
   listenForCommands,
@@ -21,8 +20,7 @@ export function useVoiceCommands(
   {onCommand, onProblem}: VoiceHandlers,
 ): VoiceState {
   const services = useServices();
-  const isFocused = useIsFocused();
-  const {appState} = useAppState();
+  const isVisible = useIsScreenVisible();
   const [locale, setLocale] = useState<string | null>(null);
   // An object, so that a repeated command restarts the timer.
   const [recent, setRecent] = useState<{command: VoiceCommand} | null>(null);
@@ -32,7 +30,7 @@ export function useVoiceCommands(
     onCommand(command);
   });
 
-  // Independent of `appState`, because Android's prompt moves the app to the background.
+  // Independent of `isVisible`, because Android's prompt moves the app to the background.
   useEffect(() => {
     if (!isEnabled) {
       return;
@@ -54,7 +52,7 @@ export function useVoiceCommands(
     };
   }, [isEnabled, services]);
 
-  const isListening = locale !== null && isFocused && appState !== 'background';
+  const isListening = locale !== null && isVisible;
   useEffect(() => {
     if (isListening) {
       return listenForCommands(services, locale, {

@@ -77,7 +77,7 @@ describe('importMediaFile', () => {
   );
 
   test('removes the partial file when the disk fills during the copy', async () => {
-    const resumeWrites = device.files.writes.pause();
+    const resumeWrites = device.files.writes.pauseAll();
     const result = importClip();
     await flushPromises();
     device.files.setFreeBytes(4);
@@ -89,7 +89,7 @@ describe('importMediaFile', () => {
 
   test('reports the staged size as progress', async () => {
     const onProgress = jest.fn();
-    const resumeWrites = device.files.writes.pause();
+    const resumeWrites = device.files.writes.pauseAll();
     jest.spyOn(device.files, 'getSizeBytes').mockResolvedValueOnce(4);
     const result = importClip({onProgress});
     await jest.advanceTimersByTimeAsync(PROGRESS_INTERVAL_MS);
@@ -101,10 +101,10 @@ describe('importMediaFile', () => {
 
   test('cancels before the copy ends, and deletes the copy when it does', async () => {
     const controller = new AbortController();
-    const finishCopy = device.files.writes.pause();
+    const finishCopy = device.files.writes.pauseAll();
     const result = importClip({signal: controller.signal});
     await flushPromises();
-    device.files.writes.restore();
+    device.files.writes.clearFaults();
 
     controller.abort();
     await expect(result).rejects.toThrow(ImportCancelledError);
@@ -136,7 +136,7 @@ describe('adoptMediaFile', () => {
       }
       device.files.writes.failFrom(position);
       await expect(saveTake()).rejects.toThrow('Injected');
-      device.files.writes.restore();
+      device.files.writes.clearFaults();
       const relaunched = await device.launchApp();
 
       expect(

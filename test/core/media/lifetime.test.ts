@@ -52,7 +52,7 @@ describe("a deleted move's video", () => {
   });
 
   test('stays when the write fails', async () => {
-    device.keyValueStore.writes.fail();
+    device.keyValueStore.writes.failAll();
 
     await expect(app.saveActions(deleteMove(move.id))).rejects.toThrow();
     await app.store.dispatch(discardMedia([videoPath]));
@@ -72,7 +72,7 @@ describe("a deleted move's video", () => {
   });
 
   test('stays when the deletion is undone during its write', async () => {
-    const resumeWrites = device.keyValueStore.writes.pause();
+    const resumeWrites = device.keyValueStore.writes.pauseAll();
     const deletion = app.saveActions(deleteMove(move.id));
     await flushPromises();
     app.store.dispatch(saveMove(move));
@@ -182,7 +182,7 @@ test('findOrphanedVideos lists only videos without a record or lease', async () 
 test('a draft that is discarded during its first write keeps its video until the deletion is written', async () => {
   const draft = buildMove({videoPath: 'media/take.mp4'});
   addFile(draft.videoPath);
-  const resumeWrites = device.keyValueStore.writes.pause();
+  const resumeWrites = device.keyValueStore.writes.pauseAll();
   const write = app.saveActions(saveMoveDraft(draft));
   await flushPromises();
 
@@ -197,8 +197,8 @@ test('a draft that is discarded during its first write keeps its video until the
 });
 
 test('a deleted video is not offered back at the moment its write ends', async () => {
-  const resumeWrites = device.keyValueStore.writes.pause();
-  const resumeReads = device.files.reads.pause();
+  const resumeWrites = device.keyValueStore.writes.pauseAll();
+  const resumeReads = device.files.reads.pauseAll();
   const write = app.saveActions(deleteMove(move.id));
   const orphanedVideos = app.store.dispatch(findOrphanedVideos());
   await flushPromises();

@@ -211,7 +211,7 @@ test('attaching a clip keeps what the dancer wrote, and drops the link', async (
 test("a beat that is found during Save's write reaches the move", async () => {
   const {id, videoPath} = await app.importFixture();
   const sections = createSteadySections(120, 0);
-  const resumeWrites = app.faults.writes.pause();
+  const resumeWrites = app.faults.writes.pauseAll();
   const commit = app.dispatch(commitMoveDraft(id));
   await flushPromises();
 

@@ -47,7 +47,7 @@ async function addMove(createDraft, crashWriteNumber) {
 
 /** Names what a restart finds. */
 async function restartAndClassify(app) {
-  app.faults.writes.restore();
+  app.faults.writes.clearFaults();
   const {store} = await app.launchApp();
   const {moves, moveDrafts} = store.getState();
   const paths = app.files.listAllPaths();

@@ -185,7 +185,7 @@ test('whichever write fails, the import is whole or absent', async () => {
     const [{status}] = await Promise.allSettled([
       recipient.importBytes(readVersion1Package()),
     ]);
-    recipient.faults.writes.restore();
+    recipient.faults.writes.clearFaults();
     const {moves, routines, workbooks} = await recipient.loadState();
     const recordCount = [moves, routines, workbooks].flatMap(
       Object.keys,

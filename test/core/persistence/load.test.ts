@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 describe.each([
-  ['a failed read', 'unreadable', store => store.reads.fail()],
+  ['a failed read', 'unreadable', store => store.reads.failAll()],
   ['damaged JSON', 'damaged', store => store.entries.set(moveKey, '{"id":')],
   ['a wrong id', 'damaged', store => store.entries.set(moveKey, '{"id":"x"}')],
   ['a null record', 'damaged', store => store.entries.set(moveKey, 'null')],
@@ -62,7 +62,7 @@ describe('a slow read', () => {
   let resumeReads;
 
   beforeEach(() => {
-    resumeReads = device.keyValueStore.reads.pause();
+    resumeReads = device.keyValueStore.reads.pauseAll();
   });
 
   test('is reported', async () => {

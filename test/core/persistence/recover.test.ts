@@ -126,14 +126,14 @@ describe('an empty store beside a damaged snapshot', () => {
 
 describe('an unreadable database', () => {
   test('is restored from the snapshot', async () => {
-    device.keyValueStore.reads.fail();
+    device.keyValueStore.reads.failAll();
 
     expect((await recoverState()).moves).toEqual(snapshotMoves);
   });
 
   test('is replaced, not overwritten, when its read times out', async () => {
     const entries = new Map(device.keyValueStore.entries);
-    device.keyValueStore.reads.pause();
+    device.keyValueStore.reads.pauseAll();
     const recovery = recoverLibrary(device.services);
     await jest.advanceTimersByTimeAsync(RECOVERY_READ_TIMEOUT_MS);
     await recovery;
@@ -144,7 +144,7 @@ describe('an unreadable database', () => {
   test('offers its videos back after starting empty', async () => {
     await device.files.deletePath('snapshots');
     device.files.writeBytes('media/clip.mp4', 'bytes');
-    device.keyValueStore.reads.fail();
+    device.keyValueStore.reads.failAll();
 
     await recoverLibrary(device.services, {isSnapshotOptional: true});
 
@@ -156,7 +156,7 @@ describe('an unreadable database', () => {
 
   test('is not replaced when an expected snapshot is missing', async () => {
     await device.files.deletePath('snapshots');
-    device.keyValueStore.reads.fail();
+    device.keyValueStore.reads.failAll();
 
     await expect(recoverLibrary(device.services)).rejects.toThrow('snapshot');
     expect(device.keyValueStore.replacedDatabases).toEqual([]);

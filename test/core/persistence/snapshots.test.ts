@@ -129,7 +129,7 @@ describe('an empty store beside a snapshot', () => {
 
   test('fails with reason unwritable when it cannot be stored', async () => {
     device.keyValueStore.entries.clear();
-    device.keyValueStore.writes.fail();
+    device.keyValueStore.writes.failAll();
 
     expect(await openLibrary(device.services)).toMatchObject({
       reason: 'unwritable',

@@ -119,7 +119,7 @@ describe('a large record', () => {
 
 describe('a failed write', () => {
   beforeEach(() => {
-    device.keyValueStore.writes.fail();
+    device.keyValueStore.writes.failAll();
     app.store.dispatch(saveMove(move));
   });
 
@@ -143,7 +143,7 @@ describe('a failed write', () => {
       reportedErrors.push(app.persistence.getWriteError()),
     );
     await jest.advanceTimersByTimeAsync(100);
-    device.keyValueStore.writes.restore();
+    device.keyValueStore.writes.clearFaults();
     await app.persistence.confirmSaved();
 
     expect(reportedErrors).toEqual([expect.any(Error), null]);
@@ -151,7 +151,7 @@ describe('a failed write', () => {
 
   test('is included in the next write', async () => {
     await jest.advanceTimersByTimeAsync(100);
-    device.keyValueStore.writes.restore();
+    device.keyValueStore.writes.clearFaults();
     await app.saveActions(updateSettings({clickEnabled: true}));
 
     expect((await device.loadState()).moves).toEqual({[move.id]: move});
@@ -170,7 +170,7 @@ describe('commitAction', () => {
 
   test('leaves the state unchanged when the write fails', async () => {
     const stateBefore = app.store.getState();
-    device.keyValueStore.writes.fail();
+    device.keyValueStore.writes.failAll();
 
     await expect(
       app.store.dispatch(commitAction(saveMove(move))),
@@ -179,7 +179,7 @@ describe('commitAction', () => {
   });
 
   test('keeps an edit made during a write that fails', async () => {
-    const resumeWrites = device.keyValueStore.writes.pause();
+    const resumeWrites = device.keyValueStore.writes.pauseAll();
     device.keyValueStore.writes.failNth(1);
     const commit = app.store.dispatch(commitAction(saveMove(move)));
     await flushPromises();
@@ -191,7 +191,7 @@ describe('commitAction', () => {
   });
 
   test('is not reverted by the write of a concurrent edit', async () => {
-    const resumeWrites = device.keyValueStore.writes.pause();
+    const resumeWrites = device.keyValueStore.writes.pauseAll();
     app.store.dispatch(commitAction(saveMove(move)));
     await flushPromises();
     app.store.dispatch(updateSettings({clickEnabled: true}));

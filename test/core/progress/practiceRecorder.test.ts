@@ -1,5 +1,5 @@
 import {createPracticeRecorder} from '../../../src/core/progress/practiceRecorder';
-import {MINUTE_MS} from '../../../src/domain/progress/practice';
+import {MINUTE_MS} from '../../../src/domain/timeUnits';
 import {createTestId} from '../../support/records';
 
 function setUpRecorder() {

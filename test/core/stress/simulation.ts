@@ -74,7 +74,7 @@ export async function createSimulation(seed) {
     random,
     app: undefined,
     setFault(faultName) {
-      faults.writes.restore();
+      faults.writes.clearFaults();
       files.setFreeBytes(DEFAULT_FREE_BYTES);
       faultSetups[faultName]();
     },

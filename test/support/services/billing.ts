@@ -3,6 +3,7 @@ import {
   type PlanId,
   type Subscription,
 } from '../../../src/domain/plan/entitlement';
+import {DAY_MS} from '../../../src/domain/timeUnits';
 import type {
   BillingService,
   Product,
@@ -10,7 +11,6 @@ import type {
 } from '../../../src/services/billing';
 import {APP_STORE_URLS} from '../../../src/services/phone/billing/appStore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = {monthly: 30, annual: 365};
 const PRODUCTS: Product[] = [
   {planId: 'annual', displayPrice: '$29.99', trial: {count: 7, unit: 'day'}},

@@ -5,8 +5,8 @@ function createFaultInjector(operationName: string) {
   let paused: Promise<void> | undefined;
 
   return {
-    /** Fails every operation until `restore`. */
-    fail() {
+    /** Fails every operation until `clearFaults`. */
+    failAll() {
       shouldFail = () => true;
     },
     /** Fails only the Nth operation from now. The next one is 1. */
@@ -20,12 +20,12 @@ function createFaultInjector(operationName: string) {
       shouldFail = operationNumber => operationNumber >= firstFailingNumber;
     },
     /** Lets new operations succeed. Those already paused stay paused. */
-    restore() {
+    clearFaults() {
       shouldFail = () => false;
       paused = undefined;
     },
     /** Delays operations until the returned function is called. */
-    pause() {
+    pauseAll() {
       let resume: () => void;
       paused = new Promise(resolve => {
         resume = resolve;

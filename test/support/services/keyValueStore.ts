@@ -33,7 +33,7 @@ export function createMemoryKeyValueStore({reads, writes} = createFaults()) {
       await writes.beginOperation();
       replacedDatabases.push(new Map(entries));
       entries.clear();
-      reads.restore();
+      reads.clearFaults();
     },
   };
 

@@ -10,7 +10,9 @@ const TAG_PATTERN = /<[^>]*>/g;
 const PICTURE_PREFIX = '\uFFFC';
 
 function extractText(html: string): string {
-  return html.replace(PICTURE_PATTERN, ` ${PICTURE_PREFIX}$1 `).replace(TAG_PATTERN, '');
+  return html
+    .replace(PICTURE_PATTERN, ` ${PICTURE_PREFIX}$1 `)
+    .replace(TAG_PATTERN, '');
 }
 
 function listWords(blocks: readonly string[]): string[] {

@@ -2,10 +2,10 @@ import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
+import {DAY_MS} from '../../timeUnits';
 import type {WorkbookVersion} from '../types';
 import {listDeletedWords} from './deletedText';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** Covers all of yesterday. */
 const RECENT_AGE_MS = 2 * DAY_MS;
 export const MAX_RECENT_VERSION_COUNT = 40;
