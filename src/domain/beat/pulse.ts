@@ -37,8 +37,7 @@ const PHASE_COSTS: TransitionCosts = {
 };
 /** A sudden move of over a tenth of a beat is a cut. */
 const MAX_DRIFT_STEPS = 4;
-/** An eighth note and a sixteenth note. */
-const SYNCOPATION_STEPS = [STEP_COUNT / 2, STEP_COUNT / 4];
+const EIGHTH_NOTE_STEPS = STEP_COUNT / 2;
 /** How exactly musicians place a note, as a share of its length. */
 const SYNCOPATION_TOLERANCE = 0.12;
 /** One eight is steady enough to sum without alignment. */
@@ -124,7 +123,7 @@ function* alignBlocks(
 }
 
 /**
- * The signed change of shift, in steps. An accent that moves by an exact note
+ * The signed change of shift, in steps. An accent that moves by an eighth note
  * is syncopation, so only the remainder counts, unless the music had stopped.
  */
 function getDrift(
@@ -134,12 +133,11 @@ function getDrift(
 ): number {
   const getRemainder = (divisor: number): number =>
     wrapIndex(toShift - fromShift + divisor / 2, divisor) - divisor / 2;
-  const noteSteps = SYNCOPATION_STEPS.find(
-    steps =>
-      !followsBreak &&
-      Math.abs(getRemainder(steps)) <= SYNCOPATION_TOLERANCE * steps,
-  );
-  return getRemainder(noteSteps ?? STEP_COUNT);
+  const eighthNoteDrift = getRemainder(EIGHTH_NOTE_STEPS);
+  const isSyncopation =
+    !followsBreak &&
+    Math.abs(eighthNoteDrift) <= SYNCOPATION_TOLERANCE * EIGHTH_NOTE_STEPS;
+  return isSyncopation ? eighthNoteDrift : getRemainder(STEP_COUNT);
 }
 
 /** Lists the beats of `blocks`. An unreliable block keeps the previous shift. */

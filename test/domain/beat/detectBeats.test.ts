@@ -171,6 +171,17 @@ describe('changes', () => {
     ]);
   });
 
+  test('a cut on a sixteenth note starts a section', () => {
+    const {sections} = runDetection(
+      createMusic({bpm: 120, beatCount: 27.75}),
+      createMusic({bpm: 120, beatCount: 32}),
+    );
+    expect(sections).toMatchObject([
+      matchCounted(0, 120),
+      matchCounted(13_875, 120),
+    ]);
+  });
+
   test('speech between two takes is a rest', () => {
     const music = createMusic({bpm: 120, beatCount: 32});
     const {sections} = runDetection(music, createSpeech(12), music);
