@@ -31,6 +31,7 @@ module.exports = {
       transformIgnorePatterns: [
         `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
         '/node_modules/@react-native/babel-preset/',
+        '/node_modules/react-native/Libraries/Renderer/implementations/',
         '/node_modules/react-native-(reanimated|worklets)/plugin/',
       ],
     },

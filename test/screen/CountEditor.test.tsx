@@ -8,16 +8,10 @@ import {pressButton, typeText} from '../support/interactions';
 import {buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
+import {buildCue} from '../support/timelineRecords';
 
 const MUSIC_PATH = 'media/song.wav';
-const DETECTION_WAIT = {timeout: 30_000};
-const buildCue = atMs => ({
-  id: 'cue',
-  atMs,
-  preset: 'turn',
-  text: '',
-  durationMs: 1500,
-});
+const buildCueAt = atMs => buildCue({id: 'cue', atMs});
 
 function createServicesWithSound(samples) {
   const services = createTestServices();
@@ -61,19 +55,19 @@ function tapPad(intervalMs, tapCount) {
 }
 
 test('tapping sets the tempo of a routine without music, as one undo step', async () => {
-  const expectStoredRoutine = await openCountEditor({cues: [buildCue(4000)]});
+  const expectStoredRoutine = await openCountEditor({cues: [buildCueAt(4000)]});
 
   tapPad(600, 6);
   await expectStoredRoutine({
     sections: [{bpm: 100}],
-    cues: [buildCue(4800)],
+    cues: [buildCueAt(4800)],
     musicDurationMs: 72_000,
   });
 
   await pressButton('Undo');
   await expectStoredRoutine({
     sections: [{bpm: 120}],
-    cues: [buildCue(4000)],
+    cues: [buildCueAt(4000)],
     musicDurationMs: 60_000,
   });
 });
@@ -90,7 +84,7 @@ test('redo applies an undone preset again', async () => {
 });
 
 test('cancelling a conflicting nudge changes nothing', async () => {
-  const cues = [buildCue(59_995)];
+  const cues = [buildCueAt(59_995)];
   const expectStoredRoutine = await openCountEditor({
     musicPath: MUSIC_PATH,
     cues,
@@ -104,7 +98,7 @@ test('cancelling a conflicting nudge changes nothing', async () => {
 });
 
 test('a conflicting correction can leave the cues in time', async () => {
-  const cues = [buildCue(59_000)];
+  const cues = [buildCueAt(59_000)];
   const expectStoredRoutine = await openCountEditor({
     musicPath: MUSIC_PATH,
     cues,
@@ -185,7 +179,7 @@ describe('counts that were found after manual ones', () => {
       createServicesWithSound(createDrumTrack()),
     );
     await pressButton('Find the beat');
-    await screen.findByText(/Replace the counts you set/, {}, DETECTION_WAIT);
+    await screen.findByText(/Replace the counts you set/);
     await pressButton('Replace my counts');
     return expectStoredRoutine;
   }
@@ -214,11 +208,7 @@ test('speech says so and offers tapping', async () => {
   await pressButton('Find the beat');
 
   expect(
-    await screen.findByText(
-      /perhaps only talking\. Tap along/,
-      {},
-      DETECTION_WAIT,
-    ),
+    await screen.findByText(/perhaps only talking\. Tap along/),
   ).toBeOnTheScreen();
 });
 

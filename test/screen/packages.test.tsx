@@ -10,11 +10,6 @@ import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
 import {SHARED_ACTIONS} from '../support/sharedRoutine';
 
-// Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
-jest.mock('react-native-draggable-flatlist', () =>
-  jest.requireActual('react-native-draggable-flatlist/src'),
-);
-
 const MOVE_PACKAGE = editPackage(({manifest, moves}) =>
   Object.assign(manifest, {
     type: 'move',

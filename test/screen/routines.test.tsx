@@ -3,11 +3,7 @@ import times from 'lodash/times';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveRoutine} from '../../src/core/slices/routines.slice';
 import {createSteadySections} from '../../src/domain/count/section';
-import {
-  chooseSheetAction,
-  pressButton,
-  typeText,
-} from '../support/interactions';
+import {pressButton, typeText} from '../support/interactions';
 import {buildMove, buildRoutine} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
@@ -179,12 +175,12 @@ test('music that arrives under the count editor keeps the edited counts', async 
     }),
   );
   await pressButton('Music');
-  await chooseSheetAction(/^Choose music/);
+  await pressButton(/^Choose music/);
   await pressButton('Counts');
   await pressButton(/Double/);
 
   resolvePick(mediaPicker.createPickedFile('music-short.wav'));
-  await screen.findByText(/This recording is silent/, {}, {timeout: 30_000});
+  await screen.findByText(/This recording is silent/);
   await pressButton('Back');
 
   expect(
@@ -196,7 +192,7 @@ test('deleting a routine from its timeline returns to the list', async () => {
   await openTimeline();
 
   await pressButton('More');
-  await chooseSheetAction('Delete routine');
+  await pressButton('Delete routine');
   await pressButton('Delete');
 
   expect(await screen.findByText('Build your first routine')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {InteractionManager} from 'react-native';
 import {saveMove} from '../../src/core/slices/moves.slice';
 import {saveSet} from '../../src/core/slices/sets.slice';
 import {pressButton, typeText} from '../support/interactions';
@@ -6,10 +7,12 @@ import {buildMove, buildSet} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {readStoredState} from '../support/storedState';
 
-// Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
-jest.mock('react-native-draggable-flatlist', () =>
-  jest.requireActual('react-native-draggable-flatlist/src'),
-);
+// react-native-draggable-flatlist reads this deprecated export, which warns once.
+beforeAll(() => {
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+  expect(InteractionManager).toBeDefined();
+  warnSpy.mockRestore();
+});
 
 const jack = buildMove({name: 'Jack'});
 const farmer = buildMove({name: 'Farmer'});

@@ -87,7 +87,7 @@ test('a page link runs the count without a player', async () => {
   await pressButton('Play');
 
   expect(
-    await screen.findByRole('timer', {name: /Count [2-8]/}, {timeout: 10_000}),
+    await screen.findByRole('timer', {name: /Count [2-8]/}),
   ).toBeOnTheScreen();
 });
 

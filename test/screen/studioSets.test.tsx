@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {updateSettings} from '../../src/core/slices/settings.slice';
-import {pressButton} from '../support/interactions';
+import {advanceTime, pressButton} from '../support/interactions';
 import {
   buildVideoMove,
   emitVideoEvent,
@@ -15,8 +15,6 @@ const FILE_ERROR = {error: {code: -11800}};
 
 const getPositionText = () => screen.getByText(/^\d of \d · Warm-up$/);
 const getPauseButton = () => screen.getByRole('button', {name: 'Pause'});
-const advanceTime = durationMs =>
-  act(async () => jest.advanceTimersByTime(durationMs));
 
 async function playSet(moves) {
   await openStudioWithSet(moves);

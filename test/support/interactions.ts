@@ -40,5 +40,3 @@ export async function emitAppState(appState: string) {
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
-
-export const chooseSheetAction = pressButton;

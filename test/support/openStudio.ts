@@ -6,7 +6,6 @@ import {pressButton} from './interactions';
 import {buildMove, buildSetOfMoves} from './records';
 import {renderApp} from './renderApp';
 import {createTestServices} from './services';
-import {createSubscription} from './services/billing';
 
 export function buildVideoMove(name, overrides = {}) {
   return buildMove({
@@ -23,10 +22,7 @@ export async function openStudio(
   name,
   {actions, isPro = false, services = createTestServices()},
 ) {
-  if (isPro) {
-    services.billing.appStore.subscription = createSubscription('annual');
-  }
-  await renderApp({actions, services});
+  await renderApp({actions, plan: isPro ? 'annual' : 'none', services});
   fireEvent.press(screen.getByRole('tab', {name: 'Studio'}));
   fireEvent.press(await screen.findByRole('tab', {name: list}));
   await pressButton(new RegExp(name));

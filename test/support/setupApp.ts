@@ -1,4 +1,4 @@
-import {configure} from '@testing-library/react-native';
+import {cleanup, configure} from '@testing-library/react-native/pure';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock(
@@ -17,9 +17,15 @@ jest.mock('react-native-video', () => ({
 jest.mock('react-native-audio-api', () =>
   require('react-native-audio-api/mock'),
 );
+// Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
 // It only draws `Toggle`'s state, and starts an animation on every render.
 jest.mock('toggle-switch-react-native', () => 'ToggleSwitch');
 
 setUpTests();
 // The first render of a screen also transforms its modules, which takes seconds.
 configure({asyncUtilTimeout: 30_000});
+// The automatic cleanup first awaits a macrotask, in which timers render outside `act`.
+afterEach(cleanup);
