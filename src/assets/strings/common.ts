@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Eightbook',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,10 +1,11 @@
 import {getMoveLink} from '../link/moveLink';
 import type {Move} from '../move/types';
 import type {Routine} from '../routine/types';
+import {MINUTE_MS} from '../timeUnits';
 import type {PlaybackSource, TimeRange} from './types';
 
 /** How long the count runs for a link that opens in another app. */
-export const PAGE_LINK_DURATION_MS = 10 * 60 * 1000;
+export const PAGE_LINK_DURATION_MS = 10 * MINUTE_MS;
 
 export function getMoveSource(move: Move): PlaybackSource {
   const {videoPath, durationMs} = move;

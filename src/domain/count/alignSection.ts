@@ -1,4 +1,9 @@
-import {getBeatOffset, getBeatPosition, getCountNumber} from './beatMath';
+import {
+  getBeatDurationMs,
+  getBeatOffset,
+  getBeatPosition,
+  getCountNumber,
+} from './beatMath';
 import {
   getMinStartMs,
   replaceSection,
@@ -14,10 +19,6 @@ export interface Alignment {
   /** A beat at most this far before the earliest allowed start moves onto it. */
   toleranceMs?: number;
   isCorrection?: boolean;
-}
-
-export function getBeatDurationMs(bpm: number): number {
-  return 60_000 / bpm;
 }
 
 /** Where the section's opening cycle has, or would have had, its count 1. */

@@ -1,10 +1,11 @@
-import {alignSection, getBeatDurationMs} from './alignSection';
+import {MINUTE_MS} from '../timeUnits';
+import {alignSection} from './alignSection';
 import {
   findEditedIndex,
   TAP_TOLERANCE_MS,
   type EditableGrid,
 } from './beatEdits';
-import {getBeatOffset} from './beatMath';
+import {getBeatDurationMs, getBeatOffset} from './beatMath';
 import {getSectionEndMs} from './eights';
 import {estimateBeat, findMultiple, fitTaps, type TapRuns} from './fitTaps';
 import {roundBpm} from './parseBpm';
@@ -40,7 +41,7 @@ function chooseBpm(
   beatErrorMs: number,
   currentBpm: number | undefined,
 ): number {
-  const bpm = 60_000 / beatMs;
+  const bpm = MINUTE_MS / beatMs;
   const margin = (2 * bpm * beatErrorMs) / beatMs;
   const preferredBpm = [currentBpm, Math.round(bpm)].find(
     candidate => candidate !== undefined && Math.abs(candidate - bpm) <= margin,

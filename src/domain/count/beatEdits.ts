@@ -1,5 +1,5 @@
-import {alignSection, getBeatDurationMs, getCountOneMs} from './alignSection';
-import {findSectionIndex} from './beatMath';
+import {alignSection, getCountOneMs} from './alignSection';
+import {findSectionIndex, getBeatDurationMs} from './beatMath';
 import {countAt} from './countAt';
 import {roundBpm} from './parseBpm';
 import {

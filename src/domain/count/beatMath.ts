@@ -1,8 +1,14 @@
+import {MINUTE_MS} from '../timeUnits';
 import type {CountSection} from './types';
 
 // Tempo is handled in hundredths of a BPM so that a position exactly on a beat
 // divides without floating-point error. The clock calls these on the UI thread.
 const CENTI_BPM_PERIOD_MS = 6_000_000;
+
+export function getBeatDurationMs(bpm: number): number {
+  'worklet';
+  return MINUTE_MS / bpm;
+}
 
 /** Fractional beats from the section's start; negative before it. */
 export function getBeatPosition(

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import {fitTapLine, getCenter, getResidualMs, type IndexedTap} from './tapLine';
 
-export const MIN_TAP_COUNT = 4;
+const MIN_TAP_COUNT = 4;
 /** A shorter interval is a bounce, since 300 BPM has 200 ms between beats. */
 const MIN_INTERVAL_MS = 130;
 /** A tap further than this from every beat is a stray. */

@@ -1,6 +1,7 @@
 import type {ActiveCountIn, CountIn} from '../clock/types';
 import {
   findSectionIndex,
+  getBeatDurationMs,
   getBeatPosition,
   getCountNumber,
   getStepTimeMs,
@@ -34,7 +35,7 @@ export function planCountIn(
   const targetMs = getStepTimeMs(section, beatIndex);
   const startMs = Math.min(positionMs, targetMs);
   const length = getCountInLength(section);
-  const beatMs = 60_000 / section.bpm;
+  const beatMs = getBeatDurationMs(section.bpm);
   const delayMs = length * beatMs - (targetMs - startMs);
   const counts = Array.from({length}, (_value, index) =>
     getCountNumber(section, beatIndex - length + index),

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import type {TimeRange} from '../clock/types';
+import {getBeatDurationMs} from '../count/beatMath';
 import {snapToCount} from '../count/snapToCount';
 import type {Move} from '../move/types';
 import {
-  getBeatLengthMs,
   getSectionAt,
   measureCounts,
   moveSpan,
@@ -103,7 +103,9 @@ export function addMoveClip(
     clipStartMs => {
       const section = getSectionAt(routine.sections, clipStartMs);
       return Number.isFinite(lengthMs)
-        ? lengthMs / getPhraseRate(phrase, section) / getBeatLengthMs(section)
+        ? lengthMs /
+            getPhraseRate(phrase, section) /
+            getBeatDurationMs(section.bpm)
         : section.beatsPerCount;
     },
   );

@@ -1,14 +1,9 @@
 import type {TimeRange} from '../clock/types';
-import {findSectionIndex} from '../count/beatMath';
+import {findSectionIndex, getBeatDurationMs} from '../count/beatMath';
 import {snapToCount} from '../count/snapToCount';
 import type {CountSection} from '../count/types';
 
 // A rest is measured at its stored `bpm`, so that a clip keeps a length in it.
-
-export function getBeatLengthMs(section: CountSection): number {
-  'worklet';
-  return 60_000 / section.bpm;
-}
 
 /** The fractional number of counts in `span`, across tempo changes. */
 export function measureCounts(
@@ -23,7 +18,8 @@ export function measureCounts(
       span.endMs,
       sections[index + 1]?.startMs ?? Infinity,
     );
-    total += Math.max(0, endMs - startMs) / getBeatLengthMs(sections[index]);
+    total +=
+      Math.max(0, endMs - startMs) / getBeatDurationMs(sections[index].bpm);
   }
   return total;
 }
@@ -40,14 +36,15 @@ function addCounts(
   let index = 0;
   for (; index < sections.length - 1; index += 1) {
     const lengthMs = sections[index + 1].startMs - sections[index].startMs;
-    const sectionCounts = lengthMs / getBeatLengthMs(sections[index]);
+    const sectionCounts = lengthMs / getBeatDurationMs(sections[index].bpm);
     if (remainingCounts < sectionCounts) {
       break;
     }
     remainingCounts -= sectionCounts;
   }
   return (
-    sections[index].startMs + remainingCounts * getBeatLengthMs(sections[index])
+    sections[index].startMs +
+    remainingCounts * getBeatDurationMs(sections[index].bpm)
   );
 }
 

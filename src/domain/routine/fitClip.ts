@@ -1,5 +1,6 @@
 import type {TimeRange} from '../clock/types';
 import {
+  getBeatDurationMs,
   getBeatPosition,
   getCountNumber,
   getStepTimeMs,
@@ -8,10 +9,8 @@ import {getSectionEndMs} from '../count/eights';
 import type {CountSection} from '../count/types';
 import {findPrimarySection} from '../move/moveBpm';
 import type {Move} from '../move/types';
-import {getBeatLengthMs} from './countSpans';
 
-export const MIN_CLIP_RATE = 0.7;
-export const MAX_CLIP_RATE = 1.4;
+const MAX_CLIP_RATE = 1.4;
 /** A trim set by hand may miss a beat by this fraction and still include it. */
 const TRIM_TOLERANCE_BEATS = 0.25;
 /** Count times are rounded up, which can leave a remainder of this length. */
@@ -74,7 +73,7 @@ export function getMovePhrase(move: Move): MovePhrase {
   const sectionIndex = move.sections.indexOf(section);
   const sectionEndMs = getSectionEndMs(move.sections, sectionIndex, outMs);
   const startMs = findPhraseStartMs(section, move.inMs, sectionEndMs);
-  const beatLengthMs = getBeatLengthMs(section);
+  const beatLengthMs = getBeatDurationMs(section.bpm);
   const beatCount =
     (sectionEndMs - startMs) / beatLengthMs + TRIM_TOLERANCE_BEATS;
   const cycleCount = Math.max(1, Math.floor(beatCount / section.beatsPerCount));
@@ -121,7 +120,7 @@ function splitByTempo(
       spans.length > 0 ? getElapsedMsAtEnd(spans[spans.length - 1]) : 0;
     if (phrase.bpm !== undefined && section.kind === 'counted') {
       // The previous section may end between beats; this one starts on a beat.
-      const beatLengthMs = 60_000 / phrase.bpm;
+      const beatLengthMs = getBeatDurationMs(phrase.bpm);
       elapsedMs = Math.round(elapsedMs / beatLengthMs) * beatLengthMs;
     }
     spans.push({

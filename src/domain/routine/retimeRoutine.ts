@@ -1,5 +1,8 @@
-import {getBeatDurationMs} from '../count/alignSection';
-import {getBeatPosition, getStepTimeMs} from '../count/beatMath';
+import {
+  getBeatDurationMs,
+  getBeatPosition,
+  getStepTimeMs,
+} from '../count/beatMath';
 import {getSectionEndMs} from '../count/eights';
 import type {AcceptedEdit, BeatChange} from '../count/sectionEdits';
 import type {CountSection} from '../count/types';

@@ -76,7 +76,7 @@ export function CountEditor({
   const isLandscape = width > height;
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
   // A routine has no picture to share the height with.
-  const hasSpareHeight = isRoutine(record) || height >= MIN_TABLET_HEIGHT;
+  const hasExtraHeight = isRoutine(record) || height >= MIN_TABLET_HEIGHT;
 
   const playback = usePlayback({
     ...getPlayedMedia(record),
@@ -130,7 +130,7 @@ export function CountEditor({
         <View
           style={[
             styles.toolPane,
-            hasSpareHeight && styles.fullToolPane,
+            hasExtraHeight && styles.fullToolPane,
             isLandscape && styles.half,
           ]}>
           <ToolPanel

@@ -1,12 +1,12 @@
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import useAppState from 'react-native-appstate-hook';
 import {IconButton} from '../../components';
 import type {Take} from '../../core/move/takes';
 import type {CameraOptions} from '../../domain/settings/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import type {CameraCapabilities} from '../../services/camera';
 import {useServices} from '../../services/ServicesContext';
 import {FIXED_COLORS} from '../../utils/themes';
@@ -39,8 +39,6 @@ export function Viewfinder({
   const {t} = useTranslation();
   const {audio, camera} = useServices();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  const {appState} = useAppState();
   const [capabilities, setCapabilities] = useState<CameraCapabilities>();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -50,7 +48,7 @@ export function Viewfinder({
   const otherPosition = position === 'back' ? 'front' : 'back';
   const maxDurationMs =
     autoStopSeconds > 0 ? autoStopSeconds * 1000 : undefined;
-  const isSuspended = !isFocused || appState === 'background';
+  const isSuspended = !useIsScreenVisible();
   const recorder = useTakeRecorder({maxDurationMs, isSuspended, onTake});
   const {phase} = recorder;
   const isIdle = phase === 'idle';

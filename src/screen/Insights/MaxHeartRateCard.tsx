@@ -2,8 +2,7 @@ import type {TFunction} from 'i18next';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, FormTextField, Icon, ListRow} from '../../components';
-import {FormSheet} from '../../components/FormSheet';
+import {Card, FormSheet, FormTextField, Icon, ListRow} from '../../components';
 import {updateSettings} from '../../core/slices/settings.slice';
 import {
   listHeartRateZones,

@@ -2,10 +2,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {
-  ADJUST_ACTIONS,
-  getAdjustDirection,
-} from '../../components/adjustActions';
+import {ADJUST_ACTIONS, getAdjustDirection} from '../../components';
 import {formatPosition} from '../../domain/move/formatPosition';
 import type {TrimEdge} from '../../domain/move/trim';
 import {createStylesHook} from '../../hooks/createStylesHook';

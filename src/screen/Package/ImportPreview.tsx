@@ -2,8 +2,12 @@ import round from 'lodash/round';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, ScreenFrame} from '../../components';
-import {CancellableProgress} from '../../components/CancellableProgress';
+import {
+  Banner,
+  Button,
+  CancellableProgress,
+  ScreenFrame,
+} from '../../components';
 import {importPackage} from '../../core/package/importPackage';
 import type {OpenedPackage} from '../../core/package/openPackage';
 import {getMainItem, type PackageContent} from '../../domain/package/format';

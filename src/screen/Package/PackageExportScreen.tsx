@@ -2,8 +2,13 @@ import type {TFunction} from 'i18next';
 import ceil from 'lodash/ceil';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, EmptyState, ScreenFrame} from '../../components';
-import {CancellableProgress} from '../../components/CancellableProgress';
+import {
+  Banner,
+  Button,
+  CancellableProgress,
+  EmptyState,
+  ScreenFrame,
+} from '../../components';
 import {collectItems} from '../../domain/package/collectItems';
 import {isTrimmed} from '../../domain/package/cutMove';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

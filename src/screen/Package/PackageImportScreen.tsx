@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, ScreenFrame} from '../../components';
-import {CancellableProgress} from '../../components/CancellableProgress';
+import {
+  Button,
+  CancellableProgress,
+  EmptyState,
+  ScreenFrame,
+} from '../../components';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {ScreenProps} from '../../utils/routes';
 import {describeOpenFailure} from './describeFailure';

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {object} from 'yup';
 import {
   AppText,
+  FormSheet,
   FormTextField,
   Icon,
   IconDisc,
   Touchable,
 } from '../../components';
-import {FormSheet} from '../../components/FormSheet';
 import {updateSettings} from '../../core/slices/settings.slice';
 import {createLineSchema} from '../../domain/cv/entryForm';
 import {normalizeName} from '../../domain/move/moveName';

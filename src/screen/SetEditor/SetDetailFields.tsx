@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../../components';
-import {FormBpmField} from '../../components/FormBpmField';
+import {FormBpmField, FormTextField} from '../../components';
 import {SetCoverField} from './SetCoverField';
 
 export function SetDetailFields(): ReactElement {

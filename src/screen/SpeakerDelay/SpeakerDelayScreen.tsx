@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, ScreenFrame} from '../../components';
-import {LabeledSlider} from '../../components/LabeledSlider';
+import {AppText, Card, LabeledSlider, ScreenFrame} from '../../components';
 import {updateSettings} from '../../core/slices/settings.slice';
 import {
   MAX_SPEAKER_DELAY_MS,

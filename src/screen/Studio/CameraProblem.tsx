@@ -18,7 +18,7 @@ export function CameraProblem({
   if (status !== 'denied' && status !== 'failed') {
     return null;
   }
-  const remedy =
+  const buttonProps =
     status === 'denied'
       ? {
           label: t('common.openSettings'),
@@ -33,7 +33,12 @@ export function CameraProblem({
         style={styles.message}>
         {t(`studio.camera.${status}`)}
       </AppText>
-      <Button isCompact variant="plain" {...remedy} style={styles.button} />
+      <Button
+        isCompact
+        variant="plain"
+        {...buttonProps}
+        style={styles.button}
+      />
     </View>
   );
 }

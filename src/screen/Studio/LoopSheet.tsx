@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet, Toggle} from '../../components';
-import type {SheetProps} from '../../components/Sheet';
+import {Sheet, Toggle, type SheetProps} from '../../components';
 import {
   findEightSpan,
   getSpanRange,

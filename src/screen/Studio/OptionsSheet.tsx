@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceChips, Icon, ListRow, Sheet} from '../../components';
-import type {SheetProps} from '../../components/Sheet';
+import {
+  ChoiceChips,
+  Icon,
+  ListRow,
+  Sheet,
+  type SheetProps,
+} from '../../components';
 import {SUBDIVISIONS} from '../../domain/count/types';
 import {getTrackName} from '../../domain/routine/labels';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

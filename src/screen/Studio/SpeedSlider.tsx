@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, ProBadge} from '../../components';
-import {LabeledSlider} from '../../components/LabeledSlider';
+import {AppText, LabeledSlider, ProBadge} from '../../components';
 import {
   formatRate,
   FULL_RATE,

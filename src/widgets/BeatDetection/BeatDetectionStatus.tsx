@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button, ProgressBar} from '../../components';
 import {clearBeatDetection} from '../../core/beat';
 import {
@@ -24,7 +24,6 @@ interface BeatDetectionStatusProps extends CountOwner {
   isTapButtonHidden?: boolean;
   /** Dismisses a success after a timeout, for a card that covers other content. */
   isSuccessTransient?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing unless the owner has a job or an undismissed result. */
@@ -32,7 +31,6 @@ export function BeatDetectionStatus({
   onAccept,
   isTapButtonHidden = false,
   isSuccessTransient = false,
-  style,
   ...owner
 }: BeatDetectionStatusProps): ReactElement | null {
   const {t} = useTranslation();
@@ -75,7 +73,6 @@ export function BeatDetectionStatus({
   const cardProps = {
     closeLabel: t('countEditor.detection.dismiss'),
     onClose: clearStatus,
-    style,
   };
   switch (status?.phase) {
     case undefined:

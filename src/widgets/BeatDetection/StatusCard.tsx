@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import {
   AppText,
   Icon,
@@ -16,7 +16,6 @@ interface StatusCardProps {
   message: string;
   closeLabel: string;
   onClose(): void;
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -26,12 +25,11 @@ export function StatusCard({
   message,
   closeLabel,
   onClose,
-  style,
   children,
 }: StatusCardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View testID="beat-detection" style={[styles.card, style]}>
+    <View testID="beat-detection" style={styles.card}>
       <Icon name={icon} tone={tone} />
       <View style={styles.content}>
         <AppText

@@ -1,6 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components';
 import type {Routine} from '../../domain/routine/types';
 import {findStartedIndex} from '../../domain/workbook/sheet/findStartedIndex';
@@ -18,14 +18,12 @@ const MAX_FONT_SCALE = 1.3;
 interface CurrentNotesProps {
   routine: Routine;
   clock: Clock;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The current and next count note. Renders nothing for a routine with none. */
 export function CurrentNotes({
   routine,
   clock,
-  style,
 }: CurrentNotesProps): ReactElement | null {
   const {t} = useTranslation();
   const grid = getSheetGrid(routine);
@@ -56,7 +54,7 @@ export function CurrentNotes({
     <View
       role="group"
       aria-label={t('countSheet.currentNotes')}
-      style={[styles.container, style]}>
+      style={styles.container}>
       {currentNote && (
         <AppText
           variant="heading"

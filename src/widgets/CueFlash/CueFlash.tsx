@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {AppText} from '../../components';
 import {selectIsPro} from '../../core/slices/entitlement.slice';
-import {findActiveCueIndex} from '../../domain/routine/findActiveCue';
+import {findActiveCueIndex} from '../../domain/routine/findActiveCueIndex';
 import {getCueText} from '../../domain/routine/labels';
 import type {Cue} from '../../domain/routine/types';
 import {createStylesHook} from '../../hooks/createStylesHook';

@@ -4,10 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {
-  ADJUST_ACTIONS,
-  getAdjustDirection,
-} from '../../components/adjustActions';
+import {ADJUST_ACTIONS, getAdjustDirection} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {useServices} from '../../services/ServicesContext';

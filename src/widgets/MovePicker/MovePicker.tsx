@@ -8,8 +8,13 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, ListRow, SearchField, Sheet} from '../../components';
-import type {SheetProps} from '../../components/Sheet';
+import {
+  EmptyState,
+  ListRow,
+  SearchField,
+  Sheet,
+  type SheetProps,
+} from '../../components';
 import {filterMoves, sortMoves} from '../../domain/move/searchMoves';
 import type {Move} from '../../domain/move/types';
 import {useAppSelector} from '../../hooks/useStore';

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, type SheetAction} from '../../components';
-import type {SheetProps} from '../../components/Sheet';
+import {ActionSheet, type SheetAction, type SheetProps} from '../../components';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 
 const SOURCES = [

@@ -3,11 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {AppText} from '../../components';
-import {
-  ADJUST_ACTIONS,
-  getAdjustDirection,
-} from '../../components/adjustActions';
+import {ADJUST_ACTIONS, AppText, getAdjustDirection} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../utils/sizes';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CancellableProgress} from '../../components/CancellableProgress';
+import {CancellableProgress} from '../../components';
 import type {MusicImport} from './useMusicImport';
 
 export function MusicImportProgress({

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {FormTextField} from '../../components';
-import {FormSheet} from '../../components/FormSheet';
+import {FormSheet, FormTextField} from '../../components';
 import {createNameSchema} from '../../domain/routine/formSchemas';
 
 export function NameField(): ReactElement {

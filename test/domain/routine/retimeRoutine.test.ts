@@ -18,6 +18,7 @@ import {
 import {retimeRoutine} from '../../../src/domain/routine/retimeRoutine';
 import type {Routine} from '../../../src/domain/routine/types';
 import {buildRoutine} from '../../support/records';
+import {buildClip, buildCue} from '../../support/timelineRecords';
 import {buildGrid, requireAccepted} from '../count/editSupport';
 
 type CreateEdit = (grid: EditableGrid) => SectionEdit | null;
@@ -25,26 +26,15 @@ type CreateEdit = (grid: EditableGrid) => SectionEdit | null;
 const MUSIC = {musicPath: 'media/song.mp3'};
 const TWO_SECTIONS = [createSection(), createSection({startMs: 8000, bpm: 90})];
 
-const buildCue = (atMs: number) => ({
-  id: 'cue',
-  atMs,
-  preset: 'turn' as const,
-  text: '',
-  durationMs: 1500,
-});
+const buildCueAt = (atMs: number) => buildCue({id: 'cue', atMs});
 const buildNote = (atMs: number) => ({
   id: 'note',
   atMs,
   scope: 'count' as const,
   text: 'Hit',
 });
-const buildClip = (startMs: number, endMs: number) => ({
-  id: `clip-${startMs}`,
-  moveId: 'move',
-  track: 0,
-  startMs,
-  endMs,
-});
+const buildClipAt = (startMs: number, endMs: number) =>
+  buildClip({id: `clip-${startMs}`, startMs, endMs});
 const setBpm =
   (bpm: number): CreateEdit =>
   grid =>
@@ -70,16 +60,16 @@ function getTiming(fields: Partial<Routine>, createEdit: CreateEdit) {
 describe('a correction', () => {
   test('from 120 to 124 BPM moves a cue on eight 9 to 30,968 ms', () => {
     const {sections, cues} = getTiming(
-      {...MUSIC, cues: [buildCue(32_000)]},
+      {...MUSIC, cues: [buildCueAt(32_000)]},
       setBpm(124),
     );
-    expect(cues).toEqual([buildCue(30_968)]);
+    expect(cues).toEqual([buildCueAt(30_968)]);
     expect(countAt(sections, 30_968)).toMatchObject({eight: 9, count: 1});
   });
 
   test('by tapping keeps a cue on its count', () => {
     const taps = [8, 9, 10, 11, 12].map(beat => 40 + (beat * 60_000) / 124);
-    const {cues} = getTiming({...MUSIC, cues: [buildCue(32_000)]}, grid =>
+    const {cues} = getTiming({...MUSIC, cues: [buildCueAt(32_000)]}, grid =>
       applyTaps(grid, [taps]),
     );
     expect(cues[0].atMs).toBe(31_008);
@@ -94,21 +84,22 @@ describe('a correction', () => {
 
   test('moves only the clip end that is inside the section', () => {
     const {clips} = getTiming(
-      {...MUSIC, sections: TWO_SECTIONS, clips: [buildClip(4000, 10_000)]},
+      {...MUSIC, sections: TWO_SECTIONS, clips: [buildClipAt(4000, 10_000)]},
       setBpm(125),
     );
     expect(clips).toMatchObject([{startMs: 3840, endMs: 10_000}]);
   });
 
   test('by a later nudge keeps a clip that ends with the music', () => {
-    const {clips} = getTiming({...MUSIC, clips: [buildClip(0, 60_000)]}, grid =>
-      shiftBeats(grid, 0, 10),
+    const {clips} = getTiming(
+      {...MUSIC, clips: [buildClipAt(0, 60_000)]},
+      grid => shiftBeats(grid, 0, 10),
     );
     expect(clips).toMatchObject([{startMs: 10, endMs: 60_000}]);
   });
 
   test('by an earlier nudge keeps a clip that starts with the music', () => {
-    const {clips} = getTiming({...MUSIC, clips: [buildClip(0, 4000)]}, grid =>
+    const {clips} = getTiming({...MUSIC, clips: [buildClipAt(0, 4000)]}, grid =>
       shiftBeats(grid, 0, -10),
     );
     expect(clips).toMatchObject([{startMs: 0, endMs: 3990}]);
@@ -135,14 +126,14 @@ describe('a correction', () => {
   });
 
   test.each([
-    ['cueOutOfRange', {cues: [buildCue(59_000)]}],
+    ['cueOutOfRange', {cues: [buildCueAt(59_000)]}],
     ['noteOutOfRange', {countNotes: [buildNote(59_000)]}],
-    ['clipOutOfRange', {clips: [buildClip(56_000, 59_000)]}],
+    ['clipOutOfRange', {clips: [buildClipAt(56_000, 59_000)]}],
     [
       'clipsOverlap',
       {
         sections: TWO_SECTIONS,
-        clips: [buildClip(4000, 7500), buildClip(8000, 9000)],
+        clips: [buildClipAt(4000, 7500), buildClipAt(8000, 9000)],
       },
     ],
   ])('reports %s', (conflict, fields) => {
@@ -163,13 +154,13 @@ test.each<[string, CreateEdit]>([
   ['moving a section', grid => updateSection(grid, 0, {startMs: 250})],
 ])('%s leaves a cue at its time', (_name, createEdit) => {
   expect(
-    getTiming({...MUSIC, cues: [buildCue(32_000)]}, createEdit).cues,
-  ).toEqual([buildCue(32_000)]);
+    getTiming({...MUSIC, cues: [buildCueAt(32_000)]}, createEdit).cues,
+  ).toEqual([buildCueAt(32_000)]);
 });
 
 describe('without music', () => {
   test('any tempo change keeps the counts, and moves later sections and the length', () => {
-    const fields = {sections: TWO_SECTIONS, clips: [buildClip(4000, 10_000)]};
+    const fields = {sections: TWO_SECTIONS, clips: [buildClipAt(4000, 10_000)]};
     expect(getTiming(fields, grid => scaleTempo(grid, 0, 0.5))).toMatchObject({
       sections: [{bpm: 60}, {startMs: 16_000, bpm: 90}],
       clips: [{startMs: 8000, endMs: 18_000}],

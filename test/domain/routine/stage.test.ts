@@ -1,6 +1,6 @@
 import {createSteadySections} from '../../../src/domain/count/section';
 import {getSyncCorrection} from '../../../src/domain/routine/clipSync';
-import {findActiveCueIndex} from '../../../src/domain/routine/findActiveCue';
+import {findActiveCueIndex} from '../../../src/domain/routine/findActiveCueIndex';
 import {findPreload, listScenes} from '../../../src/domain/routine/scenes';
 import {buildMove, buildRoutine} from '../../support/records';
 import {buildClip, buildCue} from '../../support/timelineRecords';

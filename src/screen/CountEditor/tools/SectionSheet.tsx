@@ -1,9 +1,13 @@
 import {useFormikContext, type FormikErrors} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FormTextField, Toggle} from '../../../components';
-import {FormBpmField} from '../../../components/FormBpmField';
-import {FormSheet} from '../../../components/FormSheet';
+import {
+  Button,
+  FormBpmField,
+  FormSheet,
+  FormTextField,
+  Toggle,
+} from '../../../components';
 import {parseBpm} from '../../../domain/count/parseBpm';
 import {
   updateSection,

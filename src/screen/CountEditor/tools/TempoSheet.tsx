@@ -1,8 +1,7 @@
 import type {FormikErrors} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormBpmField} from '../../../components/FormBpmField';
-import {FormSheet} from '../../../components/FormSheet';
+import {FormBpmField, FormSheet} from '../../../components';
 import {parseBpm} from '../../../domain/count/parseBpm';
 import {updateSection} from '../../../domain/count/sectionEdits';
 import type {SectionToolProps} from './types';

@@ -4,8 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {object} from 'yup';
-import {Button, Chip, Sheet} from '../../../components';
-import {FormBpmField} from '../../../components/FormBpmField';
+import {Button, Chip, FormBpmField, Sheet} from '../../../components';
 import {typedBpmSchema} from '../../../domain/count/typedBpmSchema';
 import {
   BPM_RANGE_PRESETS,

@@ -1,10 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
-import {
-  ADJUST_ACTIONS,
-  getAdjustDirection,
-} from '../../../components/adjustActions';
+import {ADJUST_ACTIONS, getAdjustDirection} from '../../../components';
 import {formatDuration} from '../../../domain/formatDuration';
 import {offsetByCounts} from '../../../domain/routine/countSpans';
 import type {Routine} from '../../../domain/routine/types';

@@ -9,7 +9,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import type {TimeRange} from '../../../domain/clock/types';
 import {DEFAULT_ZOOM, type Viewport} from './useViewport';
 
-export const TILE_WIDTH = 240;
+const TILE_WIDTH = 240;
 /** The playhead's position, as a fraction of the viewport's width. */
 export const PLAYHEAD_FRACTION = 0.4;
 

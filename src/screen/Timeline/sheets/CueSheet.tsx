@@ -1,8 +1,7 @@
 import {useFormikContext, type FormikErrors} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceChips, FormTextField} from '../../../components';
-import {FormSheet} from '../../../components/FormSheet';
+import {ChoiceChips, FormSheet, FormTextField} from '../../../components';
 import {formatTime, parseTime} from '../../../domain/parseTime';
 import {
   CUE_PRESETS,

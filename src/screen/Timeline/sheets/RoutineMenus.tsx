@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {ActionSheet, type SheetAction} from '../../../components';
-import {FormSheet} from '../../../components/FormSheet';
+import {ActionSheet, FormSheet, type SheetAction} from '../../../components';
 import {startBeatDetection} from '../../../core/beat';
 import {formatTime, parseTime} from '../../../domain/parseTime';
 import {acceptEdit} from '../../../domain/routine/editResult';

@@ -1,8 +1,7 @@
 import type {FormikErrors} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../../../components';
-import {FormSheet} from '../../../components/FormSheet';
+import {FormSheet, FormTextField} from '../../../components';
 import {parseBpm} from '../../../domain/count/parseBpm';
 import {addSection} from '../../../domain/count/sectionEdits';
 import {suggestSection} from '../../../domain/count/suggestSection';

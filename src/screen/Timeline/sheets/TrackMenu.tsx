@@ -2,10 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionSheet,
+  FormSheet,
   FormTextField,
   type SheetAction,
 } from '../../../components';
-import {FormSheet} from '../../../components/FormSheet';
 import {getTrackName} from '../../../domain/routine/labels';
 import {removeTrack, renameTrack} from '../../../domain/routine/trackEdits';
 import {

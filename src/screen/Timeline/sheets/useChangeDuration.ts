@@ -24,18 +24,20 @@ export function useChangeDuration({
 
   return async (durationMs, music) => {
     const {overflow} = changeDuration(getRoutine(), durationMs);
-    const consequences = (Object.keys(overflow) as (keyof Overflow)[])
+    const overflowMessages = (Object.keys(overflow) as (keyof Overflow)[])
       .filter(key => overflow[key] > 0)
       .map(key => t(`routines.overflow.${key}`, {count: overflow[key]}));
     const isConfirmed =
-      consequences.length === 0 ||
+      overflowMessages.length === 0 ||
       (await requestConfirmation({
         title: t('routines.overflow.title', {
           length: formatDuration(durationMs),
         }),
-        message: [...consequences, '', t('routines.overflow.undoHint')].join(
-          '\n',
-        ),
+        message: [
+          ...overflowMessages,
+          '',
+          t('routines.overflow.undoHint'),
+        ].join('\n'),
         confirmLabel: t('routines.overflow.confirm'),
         isDestructive: true,
       }));

@@ -35,11 +35,12 @@ function getRowLayout(windowWidth: number): {
 } {
   const availableWidth =
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * CARD_PADDING;
-  const spareWidth = availableWidth - DEFAULT_BEATS_PER_COUNT * MIN_TOUCH_SIZE;
+  const remainingWidth =
+    availableWidth - DEFAULT_BEATS_PER_COUNT * MIN_TOUCH_SIZE;
   const margin =
-    spareWidth < 0
+    remainingWidth < 0
       ? SPACING.md
-      : Math.min(Math.floor(spareWidth / 2), SPACING.md);
+      : Math.min(Math.floor(remainingWidth / 2), SPACING.md);
   return {
     margin,
     maxCountsPerLine: Math.floor(

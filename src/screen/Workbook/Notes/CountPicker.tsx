@@ -8,8 +8,8 @@ import {
   IconButton,
   Sheet,
   Touchable,
+  type SheetProps,
 } from '../../../components';
-import type {SheetProps} from '../../../components/Sheet';
 import {formatDuration} from '../../../domain/formatDuration';
 import type {Routine} from '../../../domain/routine/types';
 import {

@@ -9,13 +9,14 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 import type {TimeInterval} from '../../../domain/progress/practice';
+import {HOUR_MS} from '../../../domain/timeUnits';
 import type {HealthAccessStatus, HealthService} from '../../health';
 
 const RECORD_TYPES = ['HeartRate', 'ActiveCaloriesBurned'] as const;
 type RecordType = (typeof RECORD_TYPES)[number];
 
 /** Records are matched by start time, and one may hold hours of samples. */
-const LOOKBACK_MS = 3 * 60 * 60 * 1000;
+const LOOKBACK_MS = 3 * HOUR_MS;
 
 async function initializeClient(): Promise<boolean> {
   const status = await getSdkStatus();
