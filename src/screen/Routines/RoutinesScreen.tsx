@@ -9,6 +9,7 @@ import {
   Button,
   EmptyState,
   FloatingButton,
+  IconButton,
   ScreenFrame,
   type SheetAction,
 } from '../../components';
@@ -104,6 +105,13 @@ export function RoutinesScreen(): ReactElement {
       <ScreenFrame
         title={t('common.tabs.RoutinesTab')}
         layout={isEmpty ? 'scroll' : 'fill'}
+        actions={
+          <IconButton
+            icon="file-import-outline"
+            label={t('packages.open')}
+            onPress={() => navigation.navigate('PackageImport')}
+          />
+        }
         floatingButton={
           !isEmpty && (
             <FloatingButton

@@ -67,6 +67,9 @@ export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
     setOpenMenu(undefined);
   }
 
+  const musicLabel = routine.musicPath
+    ? routine.musicName
+    : t('routines.noMusic');
   const practiseProps = {
     label: t('common.practise'),
     onPress: () =>
@@ -76,7 +79,7 @@ export function TimelineEditor({routine}: {routine: Routine}): ReactElement {
     <ScreenFrame
       layout="stage"
       title={routine.name}
-      subtitle={routine.musicPath ? routine.musicName : t('routines.noMusic')}
+      subtitle={musicLabel === routine.name ? undefined : musicLabel}
       onBack={navigation.goBack}
       actions={
         <>
