@@ -1,7 +1,7 @@
-import Slider, {type SliderRef} from '@react-native-community/slider';
+import Slider from '@react-native-community/slider';
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {usePalette} from '../hooks/usePalette';
 import {MIN_TOUCH_SIZE, SPACING} from '../utils/sizes';
@@ -38,8 +38,6 @@ export function LabeledSlider({
 }: LabeledSliderProps): ReactElement {
   const palette = usePalette();
   const [draftValue, setDraftValue] = useState<number | null>(null);
-  // Without a ref from its parent, the slider loses its bounds on each render.
-  const sliderRef = useRef<Slider & SliderRef>(null!);
   const displayedValue = draftValue ?? value;
 
   /** Native sliders report single-precision values, such as 0.550000012. */
@@ -78,7 +76,6 @@ export function LabeledSlider({
         }>
         <View aria-hidden>
           <Slider
-            ref={sliderRef}
             tapToSeek
             value={displayedValue}
             minimumValue={min}
