@@ -9,6 +9,7 @@ import {
   ThemeProvider,
   ToastHost,
 } from './src/components';
+import {IncomingFileProvider} from './src/navigation/IncomingFileProvider';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {LibraryGate} from './src/screen/Recovery/LibraryGate';
 import type {Services} from './src/services';
@@ -22,16 +23,18 @@ export function App({services}: {services: Services}): ReactElement {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={services}>
-            <LibraryGate>
-              <ThemeProvider>
-                <ErrorBoundary>
-                  <ConfirmProvider>
-                    <RootNavigator />
-                  </ConfirmProvider>
-                </ErrorBoundary>
-                <ToastHost />
-              </ThemeProvider>
-            </LibraryGate>
+            <IncomingFileProvider>
+              <LibraryGate>
+                <ThemeProvider>
+                  <ErrorBoundary>
+                    <ConfirmProvider>
+                      <RootNavigator />
+                    </ConfirmProvider>
+                  </ErrorBoundary>
+                  <ToastHost />
+                </ThemeProvider>
+              </LibraryGate>
+            </IncomingFileProvider>
           </ServicesContext>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -100,13 +100,30 @@ test('a picked file is previewed', async () => {
 
 test('a file that starts the app is previewed', async () => {
   const services = createTestServices();
-  services.incomingFiles.openFile(
+  services.incomingFiles.setLaunchFile(
     services.files.addExternalFile('a', readVersion1Package()).uri,
   );
 
   render(<App services={services} />);
 
   expect(await screen.findByText('4 items')).toBeOnTheScreen();
+});
+
+test('a file that arrives before the library has loaded is previewed', async () => {
+  const services = createTestServices();
+  const getAllKeys = jest
+    .spyOn(services.keyValueStore, 'getAllKeys')
+    .mockRejectedValue(new Error('Database is locked'));
+  render(<App services={services} />);
+  await screen.findByText("Your library couldn't be opened", {}, WAIT_OPTIONS);
+
+  await receiveFile(services);
+  getAllKeys.mockRestore();
+  await pressButton('Try again');
+
+  expect(
+    await screen.findByText('4 items', {}, WAIT_OPTIONS),
+  ).toBeOnTheScreen();
 });
 
 test('an invalid file is refused, and its copy is released', async () => {

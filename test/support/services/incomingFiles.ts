@@ -10,13 +10,13 @@ export function createFakeIncomingFiles() {
       };
     },
     releaseFile: jest.fn(async () => {}),
-    /** Before the app renders, this is a cold start. */
+    /** Call before the app renders, for a cold start. */
+    setLaunchFile(uri) {
+      launchUris.push(uri);
+    },
+    /** As on a phone, the event is lost when there is no listener. */
     openFile(uri) {
-      if (currentListener) {
-        currentListener(uri);
-      } else {
-        launchUris.push(uri);
-      }
+      currentListener?.(uri);
     },
   };
 }

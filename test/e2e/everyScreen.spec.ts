@@ -1,0 +1,110 @@
+import {findAccessibilityViolations} from './support/accessibility';
+import {
+  getButton,
+  getVisibleText,
+  setConditions,
+  waitForTabs,
+} from './support/app';
+import {getMediaFixturePath} from './support/fixturePaths';
+import {getMoveCards, pasteLink} from './support/library';
+import {openNotes} from './support/notes';
+import {shareDocument} from './support/pdf';
+import {sendSpeech} from './support/speech';
+import {openStudio} from './support/studio';
+import {expect, test} from './support/test';
+import {SCREEN_VISITORS} from './support/visitScreens';
+
+const MEDIA_URL = 'https://cdn.example.org/combo.mp4';
+const PAGE_URL = 'https://youtu.be/AbCdEfGhI_0';
+
+async function launchSampleLibrary(page) {
+  await page.goto('/?app');
+  await waitForTabs(page);
+  await setConditions(page, {plan: 'annual'});
+}
+
+/** Collects the URLs that any frame of `page` requests outside `baseURL`. */
+function recordExternalUrls(page, baseURL) {
+  const urls = new Set();
+  page.on('request', request => {
+    const {protocol, origin, href} = new URL(request.url());
+    if (protocol.startsWith('http') && origin !== new URL(baseURL).origin) {
+      urls.add(href);
+    }
+  });
+  return urls;
+}
+
+/** The popup stands in for the site's own app, so its request is not the app's. */
+async function saveAndOpenPageLink(page) {
+  await page.context().route(PAGE_URL, route => route.fulfill({body: ''}));
+  await pasteLink(page, PAGE_URL);
+  await getButton(page, 'Use this link').click();
+  await getButton(page, 'Save').click();
+  await getMoveCards(page).first().click();
+  const popup = page.context().waitForEvent('page');
+  await getButton(page, 'Open in YouTube').click();
+  await (await popup).close();
+  await getButton(page, 'Back').click();
+}
+
+async function playMediaLink(page) {
+  await page.route(MEDIA_URL, route =>
+    route.fulfill({path: getMediaFixturePath('silent.mp4')}),
+  );
+  const request = page.waitForRequest(MEDIA_URL);
+  await pasteLink(page, MEDIA_URL);
+  await request;
+  await getButton(page, 'Back').click();
+}
+
+async function enableGestureThenVoice(page) {
+  await openStudio(page, 'Moves', 'Running man');
+  await getButton(page, 'Practice options').click();
+  const handModel = page.waitForResponse(/\.tflite$/, {timeout: 60_000});
+  await page.getByRole('radio', {name: 'Gesture'}).click();
+  await handModel;
+  await page.getByRole('radio', {name: 'Voice'}).click();
+  await getButton(page, 'Close').click();
+  await getVisibleText(page, 'Listening').waitFor();
+  await sendSpeech(page, 'slower');
+  await getVisibleText(page, '0.9×').waitFor();
+  await getButton(page, 'Back').click();
+}
+
+async function printWorkbook(page) {
+  await openNotes(page, 'Showcase opener');
+  await getButton(page, 'Class PDF').click();
+  await shareDocument(page);
+}
+
+test('no screen of the sample library has a serious accessibility violation', async ({
+  page,
+}) => {
+  test.slow();
+  await launchSampleLibrary(page);
+
+  for (const visitScreens of SCREEN_VISITORS) {
+    await visitScreens(page, async (screenName, readyElement) => {
+      await readyElement.waitFor();
+      const violations = await findAccessibilityViolations(page);
+      expect.soft(violations, screenName).toEqual([]);
+    });
+  }
+});
+
+test('the only external request plays a link that the dancer pasted', async ({
+  page,
+  baseURL,
+}) => {
+  test.slow();
+  const externalUrls = recordExternalUrls(page, baseURL);
+  await launchSampleLibrary(page);
+
+  await saveAndOpenPageLink(page);
+  await playMediaLink(page);
+  await enableGestureThenVoice(page);
+  await printWorkbook(page);
+
+  expect([...externalUrls]).toEqual([MEDIA_URL]);
+});
