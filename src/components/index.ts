@@ -8,6 +8,7 @@ export {Card} from './Card';
 export {Chip} from './Chip';
 export {ChoiceChips} from './ChoiceChips';
 export {ConfirmProvider} from './ConfirmProvider';
+export {DeleteButton} from './DeleteButton';
 export {EmptyState} from './EmptyState';
 export {ErrorBoundary} from './ErrorBoundary';
 export {FloatingButton} from './FloatingButton';

@@ -25,6 +25,7 @@ export const common = {
     notANumber: 'BPM must be a number, such as 120 or 93.5',
     outOfRange: 'BPM must be between 20 and 300',
   },
+  cannotBeUndone: "This can't be undone.",
   notEnoughStorage: 'Not enough storage',
   saveFailed: "That couldn't be saved. Nothing is lost, so try again.",
   unsavedChanges: {

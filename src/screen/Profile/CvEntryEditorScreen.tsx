@@ -1,7 +1,12 @@
 import {FormikProvider, useFormik} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FormTextField, ScreenFrame} from '../../components';
+import {
+  Button,
+  DeleteButton,
+  FormTextField,
+  ScreenFrame,
+} from '../../components';
 import {FormDateField} from '../../components/FormDateField';
 import {deleteCvEntry, saveCvEntry} from '../../core/slices/cvEntries.slice';
 import {
@@ -12,7 +17,6 @@ import {
 import type {CvEntry} from '../../domain/cv/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommitAction} from '../../hooks/useCommitAction';
-import {useConfirm} from '../../hooks/useConfirm';
 import {useAppStore} from '../../hooks/useStore';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useServices} from '../../services/ServicesContext';
@@ -31,7 +35,6 @@ export function CvEntryEditorScreen({
   const store = useAppStore();
   const navigation = useAppNavigation();
   const commitAction = useCommitAction();
-  const requestConfirmation = useConfirm();
   const [initialEntry] = useState<CvEntry>(() =>
     entryId
       ? store.getState().cvEntries[entryId]
@@ -52,17 +55,6 @@ export function CvEntryEditorScreen({
       showToast('error', firstError);
     }
     if (await form.submitForm()) {
-      closeScreen();
-    }
-  }
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('profile.editor.deleteTitle', {title: initialEntry.title}),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await commitAction(deleteCvEntry(initialEntry.id)))) {
       closeScreen();
     }
   }
@@ -102,11 +94,13 @@ export function CvEntryEditorScreen({
         />
         <RoutineField />
         {entryId !== undefined && (
-          <Button
-            variant="plainDanger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('profile.editor.delete')}
-            onPress={confirmDelete}
+            confirmTitle={t('profile.editor.deleteTitle', {
+              title: initialEntry.title,
+            })}
+            deleteAction={deleteCvEntry(entryId)}
+            onDeleted={closeScreen}
           />
         )}
       </ScreenFrame>

@@ -2,7 +2,13 @@ import {FormikProvider, useFormik} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
-import {Button, FormTextField, IconButton, ScreenFrame} from '../../components';
+import {
+  Button,
+  DeleteButton,
+  FormTextField,
+  IconButton,
+  ScreenFrame,
+} from '../../components';
 import {deleteSet, saveSet} from '../../core/slices/sets.slice';
 import {
   createEmptySet,
@@ -13,7 +19,6 @@ import {
 } from '../../domain/set/setForm';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommitAction} from '../../hooks/useCommitAction';
-import {useConfirm} from '../../hooks/useConfirm';
 import {useShareAction} from '../../hooks/useShareAction';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
@@ -31,7 +36,6 @@ export function SetEditorScreen({
   const {createId} = useServices();
   const navigation = useAppNavigation();
   const commitAction = useCommitAction();
-  const requestConfirmation = useConfirm();
   const [setId] = useState(() => route.params?.setId ?? createId());
   const savedSet = useAppSelector(state => state.sets[setId]);
   const shareAction = useShareAction('set', setId);
@@ -87,18 +91,6 @@ export function SetEditorScreen({
     }
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('sets.deleteTitle', {name: savedSet.name}),
-      message: t('sets.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await commitAction(deleteSet(setId)))) {
-      closeScreen();
-    }
-  }
-
   return (
     <FormikProvider value={form}>
       {/* On iOS the list adjusts its own insets for the keyboard. */}
@@ -126,6 +118,7 @@ export function SetEditorScreen({
                 label={t('common.practise')}
                 disabled={form.values.items.length === 0 || form.isSubmitting}
                 onPress={saveAndPractise}
+                style={styles.secondaryAction}
               />
               <Button
                 label={t('common.save')}
@@ -148,11 +141,12 @@ export function SetEditorScreen({
               <>
                 <SetDetailFields />
                 {savedSet && (
-                  <Button
-                    variant="plainDanger"
-                    icon="trash-can-outline"
+                  <DeleteButton
                     label={t('sets.delete')}
-                    onPress={confirmDelete}
+                    confirmTitle={t('sets.deleteTitle', {name: savedSet.name})}
+                    confirmMessage={t('sets.deleteMessage')}
+                    deleteAction={deleteSet(setId)}
+                    onDeleted={closeScreen}
                   />
                 )}
               </>
@@ -167,5 +161,6 @@ export function SetEditorScreen({
 const styles = StyleSheet.create({
   screen: {flex: 1},
   footer: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  mainAction: {flexGrow: 1},
+  secondaryAction: {flexGrow: 1},
+  mainAction: {flexGrow: 10},
 });

@@ -2,7 +2,7 @@ import {FormikProvider, useFormik} from 'formik';
 import isEmpty from 'lodash/isEmpty';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ScreenFrame} from '../../components';
+import {Button, DeleteButton, ScreenFrame} from '../../components';
 import {deleteTrophy, saveTrophy} from '../../core/slices/trophies.slice';
 import {getLocalDay} from '../../domain/progress/calendar';
 import {
@@ -12,7 +12,6 @@ import {
 } from '../../domain/progress/trophyForm';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommitAction} from '../../hooks/useCommitAction';
-import {useConfirm} from '../../hooks/useConfirm';
 import {useAppStore} from '../../hooks/useStore';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useServices} from '../../services/ServicesContext';
@@ -29,7 +28,6 @@ export function TrophyEditorScreen({
   const store = useAppStore();
   const navigation = useAppNavigation();
   const commitAction = useCommitAction();
-  const requestConfirmation = useConfirm();
   const [initialValues] = useState(() =>
     trophyId
       ? store.getState().trophies[trophyId]
@@ -55,18 +53,6 @@ export function TrophyEditorScreen({
     await form.submitForm();
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('progress.trophies.deleteTitle', {event: initialValues.event}),
-      message: t('progress.trophies.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await commitAction(deleteTrophy(initialValues.id)))) {
-      closeScreen();
-    }
-  }
-
   return (
     <FormikProvider value={form}>
       <ScreenFrame
@@ -81,11 +67,13 @@ export function TrophyEditorScreen({
         }>
         <TrophyFields />
         {trophyId !== undefined && (
-          <Button
-            variant="plainDanger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('progress.trophies.delete')}
-            onPress={confirmDelete}
+            confirmTitle={t('progress.trophies.deleteTitle', {
+              event: initialValues.event,
+            })}
+            deleteAction={deleteTrophy(trophyId)}
+            onDeleted={closeScreen}
           />
         )}
       </ScreenFrame>
