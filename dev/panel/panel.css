@@ -1,13 +1,16 @@
 .preview {
   display: flex;
   flex: 1;
+  min-width: 0;
   align-items: center;
   justify-content: center;
-  gap: 28px;
+  gap: 16px;
+  padding-left: 8px;
   background: #2b2836;
 }
 .phone {
   width: 390px;
+  min-width: 0;
   height: min(844px, 100vh - 44px);
   border: 10px solid #050408;
   border-radius: 36px;
@@ -18,8 +21,10 @@
 }
 .panel {
   display: grid;
-  gap: 6px;
-  flex: 0 0 210px;
+  gap: 3px;
+  flex: 0 0 248px;
+  box-sizing: border-box;
+  padding: 12px;
   max-height: 100vh;
   overflow-y: auto;
   color: #f6f3fa;
@@ -34,7 +39,7 @@
   font: 18px Poppins-SemiBold;
 }
 .panel h2 {
-  margin: 10px 0 0;
+  margin: 8px 0 0;
   color: #ffb27d;
   font: 13px Poppins-SemiBold;
 }
@@ -51,7 +56,7 @@
 .panel select,
 .panel input[type='text'] {
   min-width: 0;
-  padding: 5px 10px;
+  padding: 3px 10px;
   border: 1px solid #7c758e;
   border-radius: 16px;
   background: #1d1b25;
