@@ -57,7 +57,6 @@ export const progress = {
     notes: 'Notes',
     delete: 'Delete trophy',
     deleteTitle: 'Delete “{{event}}”?',
-    checkFields: 'Check the fields marked in red.',
     error: {
       required: 'Enter the name of the event',
       tooLong: 'Use 80 characters or fewer',

@@ -41,8 +41,6 @@ export const sets = {
     remove: 'Remove from set',
     moved: '{{name}} is now {{position}} of {{total}}',
   },
-  checkName: 'Check the name before you save.',
-  checkStartBpm: 'Check the starting BPM before you save.',
   delete: 'Delete set',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Its moves stay in your Library.',

@@ -49,10 +49,11 @@ export function CvEntryEditorScreen({
   const closeScreen = useUnsavedChangesGuard(form.dirty);
 
   async function saveAndClose(): Promise<void> {
-    // The invalid field may be scrolled out of view.
-    const [firstError] = Object.values(await form.validateForm());
-    if (firstError) {
-      showToast('error', firstError);
+    const errors = await form.validateForm();
+    const dateError = errors.startDate ?? errors.endDate;
+    // A date field cannot take focus, so it may stay scrolled out of view.
+    if (dateError && !TEXT_FIELD_NAMES.some(name => errors[name])) {
+      showToast('error', dateError);
     }
     if (await form.submitForm()) {
       closeScreen();

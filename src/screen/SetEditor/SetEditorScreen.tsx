@@ -25,7 +25,6 @@ import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useServices} from '../../services/ServicesContext';
 import type {ScreenProps} from '../../utils/routes';
 import {SPACING} from '../../utils/sizes';
-import {showToast} from '../../utils/toast';
 import {SetDetailFields} from './SetDetailFields';
 import {SetItemList} from './SetItemList';
 
@@ -61,32 +60,20 @@ export function SetEditorScreen({
     ? (form.errors.name as SetNameError | undefined)
     : undefined;
 
-  async function submitSet(): Promise<boolean> {
-    const errors = await form.validateForm();
-    // The invalid field may be scrolled out of view.
-    if (errors.name || errors.startBpm) {
-      showToast(
-        'error',
-        t(errors.name ? 'sets.checkName' : 'sets.checkStartBpm'),
-      );
-    }
-    return Boolean(await form.submitForm());
-  }
-
   async function saveAndClose(): Promise<void> {
-    if (await submitSet()) {
+    if (await form.submitForm()) {
       closeScreen();
     }
   }
 
   async function saveAndPractise(): Promise<void> {
-    if (!form.dirty || (await submitSet())) {
+    if (!form.dirty || (await form.submitForm())) {
       navigation.navigate('Studio', {refType: 'set', refId: setId});
     }
   }
 
   async function saveAndShare(): Promise<void> {
-    if (!form.dirty || (await submitSet())) {
+    if (!form.dirty || (await form.submitForm())) {
       shareAction.onPress();
     }
   }

@@ -1,5 +1,4 @@
 import {FormikProvider, useFormik} from 'formik';
-import isEmpty from 'lodash/isEmpty';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, DeleteButton, ScreenFrame} from '../../components';
@@ -16,7 +15,6 @@ import {useAppStore} from '../../hooks/useStore';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useServices} from '../../services/ServicesContext';
 import type {ScreenProps} from '../../utils/routes';
-import {showToast} from '../../utils/toast';
 import {TrophyFields} from './TrophyFields';
 
 export function TrophyEditorScreen({
@@ -45,14 +43,6 @@ export function TrophyEditorScreen({
   });
   const closeScreen = useUnsavedChangesGuard(form.dirty);
 
-  async function submitTrophy(): Promise<void> {
-    // The invalid field may be scrolled out of view.
-    if (!isEmpty(await form.validateForm())) {
-      showToast('error', t('progress.trophies.checkFields'));
-    }
-    await form.submitForm();
-  }
-
   return (
     <FormikProvider value={form}>
       <ScreenFrame
@@ -62,7 +52,7 @@ export function TrophyEditorScreen({
           <Button
             label={t('common.save')}
             isBusy={form.isSubmitting}
-            onPress={submitTrophy}
+            onPress={form.submitForm}
           />
         }>
         <TrophyFields />
