@@ -41,5 +41,5 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.surface,
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 }));

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeTextLayout} from '../hooks/useIsLargeTextLayout';
 import {SPACING} from '../utils/sizes';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
@@ -26,9 +27,10 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeTextLayout = useIsLargeTextLayout();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeTextLayout && (
         <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
       )}
       {leading}

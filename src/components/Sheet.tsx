@@ -141,5 +141,5 @@ const useStyles = createStylesHook(palette => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
 }));

@@ -10,6 +10,7 @@ function Separator(): ReactElement {
 export function CardList<Item>(listProps: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
+      tabIndex={0}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}

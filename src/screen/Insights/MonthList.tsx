@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  name: {flexShrink: 1},
+  name: {maxWidth: '100%'},
 });

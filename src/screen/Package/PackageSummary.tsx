@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Card, Icon, ListRow, type IconName} from '../../components';
 import {formatDuration} from '../../domain/formatDuration';
 import {getMainItem, type PackageContent} from '../../domain/package/format';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {RADIUS, SPACING} from '../../utils/sizes';
 import {MoveCover, MoveThumbnail} from '../../widgets/MoveCover';
 import {formatMoveDetails} from '../../widgets/MovePicker';
@@ -57,15 +58,15 @@ export function PackageSummary({
 }): ReactElement {
   const {t} = useTranslation();
   const {moves, sets, routines} = content.items;
+  const isLargeTextLayout = useIsLargeTextLayout();
   const mainItem = getMainItem(content);
   const itemCount = moves.length + sets.length + routines.length;
   const coverItem = [...sets, ...moves].find(item => item.coverPath);
 
   return (
-    // Focusable, so that a keyboard can scroll a page that has no other control.
-    <Card tabIndex={0}>
+    <Card>
       <View style={styles.row}>
-        <MoveCover move={coverItem ?? mainItem} style={styles.cover} />
+        {!isLargeTextLayout && <MoveCover move={coverItem ?? mainItem} style={styles.cover} />}
         <View style={styles.text}>
           <AppText variant="label" tone="accent">
             {t(`packages.type.${content.type}`)}

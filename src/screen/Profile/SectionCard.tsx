@@ -6,6 +6,7 @@ import type {CvSection} from '../../domain/cv/createCv';
 import type {Routine} from '../../domain/routine/types';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../utils/sizes';
 
 interface SectionCardProps {
@@ -20,6 +21,7 @@ export function SectionCard({
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isLargeTextLayout = useIsLargeTextLayout();
   return (
     <Card
       title={heading}
@@ -36,12 +38,12 @@ export function SectionCard({
         <AppText tone="textMuted">{t(`profile.emptySection.${kind}`)}</AppText>
       )}
       {items.map(({id, title, details, dates, routine}) => (
-        <View key={id} style={styles.row}>
+        <View key={id} style={[styles.item, !isLargeTextLayout && styles.row]}>
           <Touchable
             onPress={() =>
               navigation.navigate('CvEntryEditor', {kind, entryId: id})
             }
-            style={styles.entry}>
+            style={[styles.entry, !isLargeTextLayout && styles.entryInRow]}>
             <AppText variant="label">{title}</AppText>
             {details !== '' && (
               <AppText style={styles.details}>{details}</AppText>
@@ -66,14 +68,14 @@ export function SectionCard({
 
 const useStyles = createStylesHook(palette => ({
   card: {gap: 10},
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  item: {
     gap: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: palette.divider,
   },
-  entry: {flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  entryInRow: {flex: 1},
+  entry: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   details: {fontSize: 13, lineHeight: 20},
 }));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, IconButton} from '../../components';
 import {createStylesHook} from '../../hooks/createStylesHook';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import {useServices} from '../../services/ServicesContext';
 import {RADIUS, SPACING} from '../../utils/sizes';
@@ -29,6 +30,7 @@ export function SetItemRow({
   const {t} = useTranslation();
   const {dragList} = useServices();
   const styles = useStyles();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const move = useAppSelector(state => state.moves[moveId]);
 
   if (!move) {
@@ -51,7 +53,7 @@ export function SetItemRow({
         }
         style={dragList.handleStyle}
       />
-      <MoveThumbnail move={move} />
+      {!isLargeTextLayout && <MoveThumbnail move={move} />}
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>
           {t('sets.moves.numberedName', {position: index + 1, name})}

@@ -7,6 +7,7 @@ import {isThemeAllowed, resolveThemeId} from '../../domain/plan/access';
 import {THEME_IDS, type ThemeId} from '../../domain/settings/types';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {useCommitAction} from '../../hooks/useCommitAction';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {usePlan} from '../../hooks/usePlan';
 import {useAppSelector} from '../../hooks/useStore';
 import {useServices} from '../../services/ServicesContext';
@@ -29,13 +30,14 @@ function Swatch({
   const {t} = useTranslation();
   const {Gradient} = useServices();
   const styles = useStyles();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const {gradient, page, accent, onAccent} = THEMES[themeId].palette;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.option}>
+      style={[styles.option, isLargeTextLayout && styles.wideOption]}>
       <View style={[styles.swatch, isSelected && styles.selected]}>
         <Gradient
           colors={[...gradient, page]}
@@ -96,6 +98,7 @@ export function ThemePicker(): ReactElement {
 const useStyles = createStylesHook(palette => ({
   options: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs},
   option: {width: '33.3%', gap: SPACING.xs, padding: SPACING.xs},
+  wideOption: {width: '50%'},
   swatch: {
     height: 76,
     justifyContent: 'flex-end',

@@ -14,6 +14,7 @@ import {
 import type {ReferenceType} from '../../domain/progress/practice';
 import {createStylesHook} from '../../hooks/createStylesHook';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../utils/sizes';
 import {MoveThumbnail} from '../../widgets/MoveCover';
 import {useReferenceOptions} from './useReferenceOptions';
@@ -41,6 +42,7 @@ export function ReferencePickerScreen(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const [refType, setRefType] = useState<ReferenceType>('move');
   const [query, setQuery] = useState('');
   const options = useReferenceOptions(refType, query);
@@ -88,7 +90,9 @@ export function ReferencePickerScreen(): ReactElement {
               accessibilityHint={t('studio.picker.hint')}
               title={item.name}
               subtitle={item.formatDetails()}
-              leading={<MoveThumbnail move={item.cover} />}
+              leading={
+                !isLargeTextLayout && <MoveThumbnail move={item.cover} />
+              }
               trailing={<IconDisc icon="play" />}
               onPress={() =>
                 navigation.navigate('Studio', {refType, refId: item.id})

@@ -7,12 +7,14 @@ import {getSetCover} from '../../../domain/set/setCover';
 import type {MoveSet} from '../../../domain/set/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
+import {useIsLargeTextLayout} from '../../../hooks/useIsLargeTextLayout';
 import {RADIUS, SPACING} from '../../../utils/sizes';
 import {MoveCover} from '../../../widgets/MoveCover';
 
 export function SetCard({set}: {set: MoveSet}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const cover = useAppSelector(state => getSetCover(set, state.moves));
   const details = compact([
     t('library.moveCount', {count: set.items.length}),
@@ -24,9 +26,9 @@ export function SetCard({set}: {set: MoveSet}): ReactElement {
       <Touchable
         onPress={() => navigation.navigate('SetEditor', {setId: set.id})}
         style={styles.summary}>
-        <MoveCover move={cover} style={styles.cover} />
+        {!isLargeTextLayout && <MoveCover move={cover} style={styles.cover} />}
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {set.name}
           </AppText>
           <AppText variant="caption" tone="accent">
