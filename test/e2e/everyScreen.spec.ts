@@ -1,12 +1,15 @@
 import {findAccessibilityViolations} from './support/accessibility';
 import {
   getButton,
+  getButtonByTitle,
   getVisibleText,
+  restartApp,
   setConditions,
   waitForTabs,
 } from './support/app';
+import {getField} from './support/capture';
 import {getMediaFixturePath} from './support/fixturePaths';
-import {getMoveCards, pasteLink} from './support/library';
+import {pasteLink} from './support/library';
 import {openNotes} from './support/notes';
 import {shareDocument} from './support/pdf';
 import {sendSpeech} from './support/speech';
@@ -40,8 +43,9 @@ async function saveAndOpenPageLink(page) {
   await page.context().route(PAGE_URL, route => route.fulfill({body: ''}));
   await pasteLink(page, PAGE_URL);
   await getButton(page, 'Use this link').click();
+  await getField(page, 'Name').fill('New combo');
   await getButton(page, 'Save').click();
-  await getMoveCards(page).first().click();
+  await getButtonByTitle(page, 'New combo').click();
   const popup = page.context().waitForEvent('page');
   await getButton(page, 'Open in YouTube').click();
   await (await popup).close();
@@ -58,24 +62,27 @@ async function playMediaLink(page) {
   await getButton(page, 'Back').click();
 }
 
-async function enableGestureThenVoice(page) {
-  await openStudio(page, 'Moves', 'Running man');
+async function printWorkbook(page) {
+  await openNotes(page, 'Showcase opener');
+  await getButton(page, 'Class PDF').click();
+  await shareDocument(page);
+}
+
+async function giveVoiceCommand(page) {
   await getButton(page, 'Practice options').click();
-  const handModel = page.waitForResponse(/\.tflite$/, {timeout: 60_000});
-  await page.getByRole('radio', {name: 'Gesture'}).click();
-  await handModel;
   await page.getByRole('radio', {name: 'Voice'}).click();
   await getButton(page, 'Close').click();
   await getVisibleText(page, 'Listening').waitFor();
   await sendSpeech(page, 'slower');
   await getVisibleText(page, '0.9×').waitFor();
-  await getButton(page, 'Back').click();
 }
 
-async function printWorkbook(page) {
-  await openNotes(page, 'Showcase opener');
-  await getButton(page, 'Class PDF').click();
-  await shareDocument(page);
+/** Call last: without a GPU, the model's inference blocks the page's input. */
+async function loadHandModel(page) {
+  await getButton(page, 'Practice options').click();
+  const response = page.waitForResponse(/\.tflite$/, {timeout: 60_000});
+  await page.getByRole('radio', {name: 'Gesture'}).click();
+  await (await response).finished();
 }
 
 test('no screen of the sample library has a serious accessibility violation', async ({
@@ -103,8 +110,11 @@ test('the only external request plays a link that the dancer pasted', async ({
 
   await saveAndOpenPageLink(page);
   await playMediaLink(page);
-  await enableGestureThenVoice(page);
   await printWorkbook(page);
+  await restartApp(page);
+  await openStudio(page, 'Moves', 'Running man');
+  await giveVoiceCommand(page);
+  await loadHandModel(page);
 
   expect([...externalUrls]).toEqual([MEDIA_URL]);
 });

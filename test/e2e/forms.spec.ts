@@ -14,7 +14,9 @@ test.beforeEach(async ({page}) => {
   await getButtonByTitle(page, set.name).click();
 });
 
-test('Save scrolls to the first invalid field and focuses it', async ({page}) => {
+test('Save scrolls to the first invalid field and focuses it', async ({
+  page,
+}) => {
   await getField(page, 'Name').clear();
   await getField(page, 'Starting BPM').fill('999');
 
@@ -27,5 +29,7 @@ test('Save scrolls to the first invalid field and focuses it', async ({page}) =>
 test('a name without spaces wraps inside the delete dialog', async ({page}) => {
   await getButton(page, 'Delete set').click();
 
-  await expect(page.getByRole('heading', {name: /^Delete/})).toBeInViewport({ratio: 1});
+  await expect(page.getByRole('heading', {name: /^Delete/})).toBeInViewport({
+    ratio: 1,
+  });
 });

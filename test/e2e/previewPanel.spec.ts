@@ -9,5 +9,7 @@ test('the whole panel fits beside a rotated phone in a small window', async ({
 
   await getButton(page, 'Rotate').click();
 
-  await expect(getButton(page, 'Reset this install')).toBeInViewport({ratio: 1});
+  await expect(getButton(page, 'Reset this install')).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -115,15 +115,13 @@ test('a file that arrives before the library has loaded is previewed', async () 
     .spyOn(services.keyValueStore, 'getAllKeys')
     .mockRejectedValue(new Error('Database is locked'));
   render(<App services={services} />);
-  await screen.findByText("Your library couldn't be opened", {}, WAIT_OPTIONS);
+  await screen.findByText("Your library couldn't be opened");
 
   await receiveFile(services);
   getAllKeys.mockRestore();
   await pressButton('Try again');
 
-  expect(
-    await screen.findByText('4 items', {}, WAIT_OPTIONS),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('4 items')).toBeOnTheScreen();
 });
 
 test('an invalid file is refused, and its copy is released', async () => {

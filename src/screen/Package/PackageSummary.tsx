@@ -66,7 +66,9 @@ export function PackageSummary({
   return (
     <Card>
       <View style={styles.row}>
-        {!isLargeTextLayout && <MoveCover move={coverItem ?? mainItem} style={styles.cover} />}
+        {!isLargeTextLayout && (
+          <MoveCover move={coverItem ?? mainItem} style={styles.cover} />
+        )}
         <View style={styles.text}>
           <AppText variant="label" tone="accent">
             {t(`packages.type.${content.type}`)}

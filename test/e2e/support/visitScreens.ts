@@ -7,13 +7,17 @@ import {getMediaFixturePath} from './fixturePaths';
 import {chooseMoveSource, getMoveCards} from './library';
 import {choosePackage, openImportScreen} from './packages';
 
-export type ScreenName = Exclude<keyof RouteParams, 'Tabs'>;
+type ScreenName = Exclude<keyof RouteParams, 'Tabs'>;
 
 /** `readyElement` appears once the screen has loaded its content. */
-export type InspectScreen = (
+type InspectScreen = (
   screenName: ScreenName,
   readyElement: Locator,
 ) => Promise<void>;
+
+function getEnabledButton(page: Page, name: string): Locator {
+  return page.getByRole('button', {name, exact: true, disabled: false});
+}
 
 function goBack(page: Page): Promise<void> {
   return getButton(page, 'Back').click();
@@ -29,7 +33,7 @@ async function visitCaptureScreens(page: Page, inspectScreen: InspectScreen) {
   await goBack(page);
   await getButton(page, 'Add a move').click();
   await chooseFiles(page, /^Import clip/, getMediaFixturePath('photo.jpg'));
-  await inspectScreen('ImportClips', getVisibleText(page, 'photo.jpg'));
+  await inspectScreen('ImportClips', getVisibleText(page, /^This file/));
   await goBack(page);
   await openImportScreen(page);
   await choosePackage(page, VERSION_1_PATH);
@@ -74,7 +78,7 @@ async function visitRoutineScreens(page: Page, inspectScreen: InspectScreen) {
   await openTab(page, 'Notes');
   await inspectScreen('Workbook', page.getByRole('toolbar'));
   await getButton(page, 'Class PDF').click();
-  await inspectScreen('Handout', getButton(page, 'Share PDF'));
+  await inspectScreen('Handout', getEnabledButton(page, 'Share PDF'));
   await goBack(page);
   await goBack(page);
   await goBack(page);
@@ -91,7 +95,9 @@ async function visitStudioScreens(page: Page, inspectScreen: InspectScreen) {
 async function visitProgressScreens(page: Page, inspectScreen: InspectScreen) {
   await openTab(page, 'Progress');
   await inspectScreen('Progress', getVisibleText(page, 'This week'));
-  await getButton(page, /Routine · /).first().click();
+  await getButton(page, /Routine · /)
+    .first()
+    .click();
   await inspectScreen('PracticeSummary', getButton(page, 'Done'));
   await goBack(page);
   await getButton(page, /^City Open Battle/).click();
@@ -111,7 +117,7 @@ async function visitProfileScreens(page: Page, inspectScreen: InspectScreen) {
   await inspectScreen('CvEntryEditor', getButton(page, 'Delete entry'));
   await goBack(page);
   await getButton(page, 'Export CV').click();
-  await inspectScreen('CvExport', getButton(page, 'Share PDF'));
+  await inspectScreen('CvExport', getEnabledButton(page, 'Share PDF'));
   await openTab(page, 'Image (PNG)');
   await inspectScreen('CvExport', getButton(page, 'Share image'));
   await goBack(page);
