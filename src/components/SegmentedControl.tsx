@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               align="center"
               tone={isSelected ? 'onAccent' : 'textMuted'}
-              maxFontSizeMultiplier={1.4}>
+              maxFontSizeMultiplier={1.25}>
               {option.label}
             </AppText>
           </Touchable>

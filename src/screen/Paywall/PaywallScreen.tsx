@@ -8,6 +8,7 @@ import {FREE_LIMITS} from '../../domain/plan/access';
 import type {PlanId} from '../../domain/plan/entitlement';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBilling} from '../../hooks/useBilling';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Product} from '../../services/billing';
 import type {ScreenProps} from '../../utils/routes';
@@ -24,6 +25,7 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
   const navigation = useAppNavigation();
   const {activeRequest, requestPurchase, requestRestore, openStorePage} =
     useBilling();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const activePlan = useAppSelector(selectActivePlan);
   const isSubscribed = activePlan !== 'none';
   const {status, products, loadProducts} = useProducts(isSubscribed);
@@ -46,42 +48,45 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
     }
   }
 
+  const actions = (
+    <>
+      {canPurchase && (
+        <PurchaseButton
+          product={selectedProduct}
+          isSwitch={isSubscribed}
+          isBusy={activeRequest === 'purchase'}
+          disabled={isBusy}
+          onPress={() =>
+            requestPurchase(selectedProduct.planId).then(closeIfSubscribed)
+          }
+        />
+      )}
+      {isSubscribed && !canPurchase && (
+        <Button
+          label={t('paywall.manage')}
+          icon="open-in-new"
+          onPress={() => openStorePage('subscriptions')}
+        />
+      )}
+      {!isSubscribed && (
+        <Button
+          label={t('paywall.restore')}
+          variant="plain"
+          isCompact
+          isBusy={activeRequest === 'restore'}
+          disabled={isBusy}
+          onPress={() => requestRestore().then(closeIfSubscribed)}
+        />
+      )}
+    </>
+  );
+
   return (
     <ScreenFrame
       title={t('paywall.title')}
       onBack={navigation.goBack}
-      footer={
-        <>
-          {canPurchase && (
-            <PurchaseButton
-              product={selectedProduct}
-              isSwitch={isSubscribed}
-              isBusy={activeRequest === 'purchase'}
-              disabled={isBusy}
-              onPress={() =>
-                requestPurchase(selectedProduct.planId).then(closeIfSubscribed)
-              }
-            />
-          )}
-          {isSubscribed && !canPurchase && (
-            <Button
-              label={t('paywall.manage')}
-              icon="open-in-new"
-              onPress={() => openStorePage('subscriptions')}
-            />
-          )}
-          {!isSubscribed && (
-            <Button
-              label={t('paywall.restore')}
-              variant="plain"
-              isCompact
-              isBusy={activeRequest === 'restore'}
-              disabled={isBusy}
-              onPress={() => requestRestore().then(closeIfSubscribed)}
-            />
-          )}
-        </>
-      }>
+      // With large text, pinned actions would cover most of the screen.
+      footer={!isLargeTextLayout && actions}>
       <AppText role="heading" variant="title" align="center">
         {t(`paywall.headline.${headline}`, FREE_LIMITS)}
       </AppText>
@@ -118,6 +123,7 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
           ))}
         </View>
       )}
+      {isLargeTextLayout && actions}
       <LegalNotice onOpenTerms={() => openStorePage('terms')} />
     </ScreenFrame>
   );

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {
   EmptyState,
   ListRow,
@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import {filterMoves, sortMoves} from '../../domain/move/searchMoves';
 import type {Move} from '../../domain/move/types';
+import {useIsLargeTextLayout} from '../../hooks/useIsLargeTextLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import {MoveThumbnail} from '../MoveCover';
 import {formatMoveDetails} from './formatMoveDetails';
@@ -32,6 +33,7 @@ type MovePickerProps = MoveListProps &
 
 function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
   const {t} = useTranslation();
+  const isLargeTextLayout = useIsLargeTextLayout();
   const movesById = useAppSelector(state => state.moves);
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<Move>>(null);
@@ -47,11 +49,13 @@ function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
 
   if (moves.length === 0) {
     return (
-      <EmptyState
-        icon="video-plus-outline"
-        title={t('library.picker.emptyTitle')}
-        message={t('library.picker.emptyMessage')}
-      />
+      <ScrollView contentContainerStyle={styles.empty}>
+        <EmptyState
+          icon="video-plus-outline"
+          title={t('library.picker.emptyTitle')}
+          message={t('library.picker.emptyMessage')}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -74,7 +78,7 @@ function MoveList({onPick, renderTrailing}: MoveListProps): ReactElement {
           <ListRow
             title={move.name}
             subtitle={formatMoveDetails(move, t)}
-            leading={<MoveThumbnail move={move} />}
+            leading={!isLargeTextLayout && <MoveThumbnail move={move} />}
             trailing={renderTrailing?.(move)}
             onPress={() => onPick(move)}
             style={styles.row}
@@ -98,4 +102,7 @@ export function MovePicker({
   );
 }
 
-const styles = StyleSheet.create({row: {paddingVertical: 6}});
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1},
+  row: {paddingVertical: 6},
+});
