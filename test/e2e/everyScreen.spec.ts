@@ -94,6 +94,8 @@ test('no screen of the sample library has a serious accessibility violation', as
   for (const visitScreens of SCREEN_VISITORS) {
     await visitScreens(page, async (screenName, readyElement) => {
       await readyElement.waitFor();
+      // A sheet that is still fading out would fail the contrast rule.
+      await expect(page.locator('[aria-modal]')).toHaveCount(0);
       const violations = await findAccessibilityViolations(page);
       expect.soft(violations, screenName).toEqual([]);
     });
