@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list
+         measures rows of zero height, and mounts all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

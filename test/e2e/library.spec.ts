@@ -32,6 +32,17 @@ test('the grid of 500 moves mounts only the cards near the screen', async ({
   expect(await page.getByTestId('move-card').count()).toBeLessThan(40);
 });
 
+test('the grid mounts no more cards while another screen covers it', async ({
+  page,
+}) => {
+  await launchApp(page, {actions: times(500, () => saveMove(buildMove()))});
+
+  await page.getByTestId('move-card').first().click();
+  await getButton(page, 'Back').click();
+
+  expect(await page.getByTestId('move-card').count()).toBeLessThan(40);
+});
+
 test('a move loops within its trim', async ({page}) => {
   const move = buildMove({
     videoPath: 'media/clip.mp4',
