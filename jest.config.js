@@ -16,6 +16,8 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and signal processing makes millions.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/test'],
       testMatch: ['<rootDir>/test/{domain,core,native}/**/*.test.ts'],
     },
