@@ -5,7 +5,7 @@ import type {
 } from '../src/domain/workbook/notes/messages';
 
 interface Command {
-  apply(chain: ChainedCommands, editor: Editor): ChainedCommands;
+  extendChain(chain: ChainedCommands, editor: Editor): ChainedCommands;
   /** Present for a toggle. Any other command is disabled when it cannot run. */
   isActive?(editor: Editor): boolean;
 }
@@ -23,21 +23,21 @@ function getItemType(editor: Editor): string {
 
 function createMarkCommand(markName: string): Command {
   return {
-    apply: chain => chain.toggleMark(markName),
+    extendChain: chain => chain.toggleMark(markName),
     isActive: editor => editor.isActive(markName),
   };
 }
 
 function createHeadingCommand(level: 1 | 2 | 3): Command {
   return {
-    apply: chain => chain.toggleHeading({level}),
+    extendChain: chain => chain.toggleHeading({level}),
     isActive: editor => editor.isActive('heading', {level}),
   };
 }
 
 function createListCommand(listType: string, itemType: string): Command {
   return {
-    apply: chain => chain.toggleList(listType, itemType),
+    extendChain: chain => chain.toggleList(listType, itemType),
     isActive: editor => getListType(editor) === listType,
   };
 }
@@ -53,20 +53,24 @@ const COMMANDS: Record<CommandName, Command> = {
   bulletList: createListCommand('bulletList', 'listItem'),
   orderedList: createListCommand('orderedList', 'listItem'),
   taskList: createListCommand('taskList', 'taskItem'),
-  indent: {apply: (chain, editor) => chain.sinkListItem(getItemType(editor))},
-  outdent: {apply: (chain, editor) => chain.liftListItem(getItemType(editor))},
+  indent: {
+    extendChain: (chain, editor) => chain.sinkListItem(getItemType(editor)),
+  },
+  outdent: {
+    extendChain: (chain, editor) => chain.liftListItem(getItemType(editor)),
+  },
   quote: {
-    apply: chain => chain.toggleBlockquote(),
+    extendChain: chain => chain.toggleBlockquote(),
     isActive: editor => editor.isActive('blockquote'),
   },
-  undo: {apply: chain => chain.undo()},
-  redo: {apply: chain => chain.redo()},
+  undo: {extendChain: chain => chain.undo()},
+  redo: {extendChain: chain => chain.redo()},
 };
 
 const COMMAND_NAMES = Object.keys(COMMANDS) as CommandName[];
 
 export function runCommand(editor: Editor, name: CommandName): void {
-  COMMANDS[name].apply(editor.chain(), editor).run();
+  COMMANDS[name].extendChain(editor.chain(), editor).run();
 }
 
 export function getEditorStatus(editor: Editor): EditorStatus {
@@ -76,8 +80,8 @@ export function getEditorStatus(editor: Editor): EditorStatus {
       COMMANDS[name].isActive?.(editor),
     ),
     disabledCommands: COMMAND_NAMES.filter(name => {
-      const {apply, isActive} = COMMANDS[name];
-      return !isActive && !apply(editor.can().chain(), editor).run();
+      const {extendChain, isActive} = COMMANDS[name];
+      return !isActive && !extendChain(editor.can().chain(), editor).run();
     }),
     isEmpty:
       doc.childCount === 1 &&

@@ -1,6 +1,8 @@
+import {MINUTE_MS} from '../timeUnits';
+
 /** Sample rate, in Hz, of the mono audio that the analysis takes. */
 export const ANALYSIS_SAMPLE_RATE = 11_025;
-export const MAX_ANALYSIS_DURATION_MS = 15 * 60 * 1000;
+export const MAX_ANALYSIS_DURATION_MS = 15 * MINUTE_MS;
 export const PEAKS_PER_SECOND = 100;
 export const BEATS_PER_BAR = 4;
 

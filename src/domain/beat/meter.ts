@@ -15,7 +15,7 @@ export interface Meter {
 
 interface DownbeatCue {
   weight: number;
-  measure(features: AudioFeatures, beat: Beat): number | null;
+  measureCue(features: AudioFeatures, beat: Beat): number | null;
 }
 
 /** Null near the recording's ends, where there is too little to compare. */
@@ -32,15 +32,27 @@ function measureHarmony(
 
 const DOWNBEAT_CUES: DownbeatCue[] = [
   // A chord starts on the downbeat and usually lasts the bar.
-  {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 1)},
-  {weight: 1, measure: (features, beat) => measureHarmony(features, beat, 2)},
-  {weight: 0.5, measure: (features, beat) => measureHarmony(features, beat, 4)},
+  {
+    weight: 1,
+    measureCue: (features, beat) => measureHarmony(features, beat, 1),
+  },
+  {
+    weight: 1,
+    measureCue: (features, beat) => measureHarmony(features, beat, 2),
+  },
+  {
+    weight: 0.5,
+    measureCue: (features, beat) => measureHarmony(features, beat, 4),
+  },
   // Kick and bass mark the downbeat; the snare marks the beats beside it.
-  {weight: 1, measure: ({onsets}, beat) => measureBassLevel(onsets, beat)},
-  {weight: 0.6, measure: ({onsets}, beat) => measureAttack(onsets.low, beat)},
+  {weight: 1, measureCue: ({onsets}, beat) => measureBassLevel(onsets, beat)},
+  {
+    weight: 0.6,
+    measureCue: ({onsets}, beat) => measureAttack(onsets.low, beat),
+  },
   {
     weight: -0.25,
-    measure: ({onsets}, beat) => measureAttack(onsets.high, beat),
+    measureCue: ({onsets}, beat) => measureAttack(onsets.high, beat),
   },
 ];
 
@@ -53,7 +65,7 @@ const START_BONUS = 4;
 const PHRASE_MARGIN = 0.5;
 
 /** Rescales `values` to a mean of 0 and a standard deviation of 1. Null becomes 0. */
-function standardize(values: readonly (number | null)[]): number[] {
+function standardizeValues(values: readonly (number | null)[]): number[] {
   const average = mean(values.filter(value => value !== null));
   const centered = values.map(value => (value === null ? 0 : value - average));
   const deviation = Math.sqrt(
@@ -99,10 +111,10 @@ function findFirstOneIndex(
 }
 
 export function* findMeter(features: AudioFeatures, run: BeatRun): Task<Meter> {
-  const cues = yield* mapTasks(DOWNBEAT_CUES, function* ({measure}) {
-    return standardize(
+  const cues = yield* mapTasks(DOWNBEAT_CUES, function* ({measureCue}) {
+    return standardizeValues(
       yield* mapIndexes(run.length, 100, index =>
-        measure(features, run[index]),
+        measureCue(features, run[index]),
       ),
     );
   });

@@ -18,7 +18,7 @@ const ATTACK_FLOOR_RATIO = 0.15;
 const STEP_COUNT = 12;
 const AND_STEPS = [6, 7, 8];
 
-function subdivide(run: BeatRun): BeatRun {
+function subdivideRun(run: BeatRun): BeatRun {
   return run.flatMap(({frame, period, weight}) => [
     {frame, period: period / 2, weight},
     {frame: frame + period / 2, period: period / 2, weight},
@@ -101,7 +101,7 @@ export function* choosePeriodFactor(
 ): Task<number> {
   const fastFactor = isCountable(segment.period / 2) ? 0.5 : 1;
   const fastPeriod = fastFactor * segment.period;
-  const pulses = fastFactor === 1 ? run : subdivide(run);
+  const pulses = fastFactor === 1 ? run : subdivideRun(run);
   if (!isCountable(2 * fastPeriod) || pulses.length < MIN_PULSE_COUNT) {
     return 1;
   }

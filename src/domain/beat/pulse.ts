@@ -45,13 +45,13 @@ const BLOCKS_PER_EIGHT = 4;
 /** Below this share of the mean similarity, a block is a break, a fill or speech. */
 const RELIABLE_RATIO = 0.5;
 
-function normalize(pattern: Float32Array): Float32Array {
+function normalizePattern(pattern: Float32Array): Float32Array {
   const norm = Math.sqrt(computeDotProduct(pattern, pattern));
   return norm > 0 ? pattern.map(value => value / norm) : pattern;
 }
 
 /** The dot product of `template` with each rotation of `pattern`. */
-function correlate(
+function correlatePatterns(
   pattern: Float32Array,
   template: Float32Array,
 ): Float32Array {
@@ -76,7 +76,7 @@ function* readBlocks(
       pattern,
       readPattern(envelope, frame + period, period, STEP_COUNT),
     );
-    blocks.push({frame, period, pattern: normalize(pattern)});
+    blocks.push({frame, period, pattern: normalizePattern(pattern)});
     yield (frame - startFrame) / (endFrame - startFrame);
     frame += 2 * period;
   }
@@ -90,13 +90,13 @@ function* buildTemplate(blocks: readonly Block[]): Task<Float32Array> {
   yield* forEachIndex(eights.length, 12, index => {
     const pattern = new Float32Array(STEP_COUNT);
     eights[index].forEach(block => addScaled(pattern, block.pattern));
-    const shift = findMaxIndex(correlate(pattern, template));
+    const shift = findMaxIndex(correlatePatterns(pattern, template));
     addScaled(
       template,
       pattern.map((_, step) => getWrapped(pattern, step + shift)),
     );
   });
-  return normalize(template);
+  return normalizePattern(template);
 }
 
 function* alignBlocks(
@@ -104,7 +104,7 @@ function* alignBlocks(
   template: Float32Array,
 ): Task<AlignedBlock[]> {
   const correlationTask = mapIndexes(blocks.length, 16, index =>
-    correlate(blocks[index].pattern, template),
+    correlatePatterns(blocks[index].pattern, template),
   );
   const similarities = yield* scaleProgress(correlationTask, 0, 0.6);
   const pathTask = findBestPath(

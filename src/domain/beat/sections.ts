@@ -7,11 +7,11 @@ import {
 } from '../count/beatMath';
 import {createSection} from '../count/section';
 import type {CountSection} from '../count/types';
+import {MINUTE_MS} from '../timeUnits';
 import {FRAME_MS} from './constants';
 import {getGridFrame} from './grid';
 import type {SteadySpan} from './steadySpans';
 
-const MINUTE_MS = 60_000;
 /** Smoothing delays the peak of an onset by about half a frame. */
 const ONSET_DELAY_MS = 5;
 /** Produced music has a whole BPM; it is used if it moves no beat further than this. */

@@ -1,4 +1,5 @@
 import {DAY_MS} from '../timeUnits';
+
 export const PLAN_IDS = ['annual', 'monthly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 

@@ -1,8 +1,5 @@
 import {launchPhoneApp, loadPhoneEntry} from './launchPhoneApp';
 
-/** React logs this only in tests, whenever a timer fires between two steps. */
-const ACT_WARNING = /not wrapped in act/;
-
 /** Each platform needs its own test file, because modules read it on import. */
 export function describePhoneEntry(platform) {
   const consoleCalls = [];
@@ -38,8 +35,6 @@ export function describePhoneEntry(platform) {
   test('launching logs nothing', async () => {
     await launchPhoneApp(entry);
 
-    expect(consoleCalls.filter(message => !ACT_WARNING.test(message))).toEqual(
-      [],
-    );
+    expect(consoleCalls).toEqual([]);
   });
 }

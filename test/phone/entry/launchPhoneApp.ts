@@ -77,5 +77,5 @@ export function loadPhoneEntry(platform) {
 
 export function launchPhoneApp({component}) {
   render(createElement(component));
-  return screen.findByRole('tab', {name: 'Library'}, {timeout: 30_000});
+  return screen.findByRole('tab', {name: 'Library'});
 }
