@@ -63,7 +63,7 @@ export function ToolRow({
             align="center"
             numberOfLines={labelLineCount}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.1}
             style={styles.label}>
             {label}
           </AppText>

@@ -16,6 +16,8 @@ const OVERLAY_COLORS = [
   FIXED_COLORS.scrim,
 ];
 const OVERLAY_LOCATIONS = [0, 0.5, 1];
+/** Above this scale, one word is wider than a card on a small phone. */
+const MAX_FONT_SCALE = 1.4;
 
 export const MoveCard = memo(function MoveCardContent({
   move,
@@ -37,11 +39,19 @@ export const MoveCard = memo(function MoveCardContent({
         colors={OVERLAY_COLORS}
         locations={OVERLAY_LOCATIONS}
         style={styles.overlay}>
-        <AppText variant="label" numberOfLines={2} style={styles.text}>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}>
           {move.name}
         </AppText>
         {move.tags.length > 0 && (
-          <AppText variant="caption" numberOfLines={1} style={styles.text}>
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}>
             {move.tags.join(' · ')}
           </AppText>
         )}
@@ -50,7 +60,7 @@ export const MoveCard = memo(function MoveCardContent({
         <View style={styles.bpmBadge}>
           <AppText
             variant="caption"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.text}>
             {t('common.bpmValue', {bpm})}
           </AppText>
