@@ -39,4 +39,6 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
+  // A worker retains each file's modules, and a large heap delays its exit.
+  workerIdleMemoryLimit: '700MB',
 };
