@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../hooks/usePalette';
 import {MIN_TOUCH_SIZE, SPACING} from '../utils/sizes';
 import {ADJUST_ACTIONS, getAdjustDirection} from './adjustActions';
@@ -17,11 +17,8 @@ interface LabeledSliderProps {
   formatValue(value: number): string;
   /** Called on release. The thumb snaps back unless `value` then changes. */
   onCommit(value: number): void;
-  /** Called during the drag. */
-  onChange?(value: number): void;
   /** Displayed after the label. */
   badge?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function LabeledSlider({
@@ -32,9 +29,7 @@ export function LabeledSlider({
   step,
   formatValue,
   onCommit,
-  onChange,
   badge,
-  style,
 }: LabeledSliderProps): ReactElement {
   const palette = usePalette();
   const [draftValue, setDraftValue] = useState<number | null>(null);
@@ -46,7 +41,7 @@ export function LabeledSlider({
   }
 
   return (
-    <View style={style}>
+    <View>
       <View aria-hidden style={styles.labels}>
         <AppText variant="label" maxFontSizeMultiplier={1.4}>
           {label}
@@ -84,10 +79,7 @@ export function LabeledSlider({
             minimumTrackTintColor={palette.accent}
             maximumTrackTintColor={palette.outline}
             thumbTintColor={palette.accent}
-            onValueChange={rawValue => {
-              setDraftValue(normalizeValue(rawValue));
-              onChange?.(normalizeValue(rawValue));
-            }}
+            onValueChange={rawValue => setDraftValue(normalizeValue(rawValue))}
             onSlidingComplete={rawValue => {
               setDraftValue(normalizeValue(rawValue));
               onCommit(normalizeValue(rawValue));

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   DeleteButton,
+  FormDateField,
   FormTextField,
   ScreenFrame,
 } from '../../components';
-import {FormDateField} from '../../components/FormDateField';
 import {deleteCvEntry, saveCvEntry} from '../../core/slices/cvEntries.slice';
 import {
   createEmptyEntry,

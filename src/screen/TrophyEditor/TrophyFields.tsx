@@ -1,8 +1,7 @@
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceChips, FormTextField} from '../../components';
-import {FormDateField} from '../../components/FormDateField';
+import {ChoiceChips, FormDateField, FormTextField} from '../../components';
 import type {TrophyFieldError} from '../../domain/progress/trophyForm';
 import {MEDALS, type Trophy} from '../../domain/progress/types';
 
