@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -34,7 +34,7 @@ interface ClipRowProps {
   index: number;
 }
 
-export function ClipRow({
+function ClipRowView({
   clip: {fileName, state},
   index,
 }: ClipRowProps): ReactElement {
@@ -75,5 +75,8 @@ export function ClipRow({
     </View>
   );
 }
+
+/** Memoized, so that one clip's progress does not render the whole batch. */
+export const ClipRow = memo(ClipRowView);
 
 const styles = StyleSheet.create({row: {gap: SPACING.sm}});
