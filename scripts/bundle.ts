@@ -30,6 +30,8 @@ function exportBundle(platform: string, bundlePath: string): void {
       `--platform=${platform}`,
       '--entry-file=index.ts',
       '--dev=false',
+      // As in the native builds, which leave optimisation to Hermes.
+      '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${path.dirname(bundlePath)}`,
