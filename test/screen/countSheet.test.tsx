@@ -116,3 +116,20 @@ test('asks before a copy replaces the notes of another eight', async () => {
     }),
   ).toHaveTextContent('kick');
 });
+
+test('the class PDF includes a note typed just before it opens', async () => {
+  await renderCountSheet();
+  await pressButton('Eight 2, count 3');
+  const pdfButton = screen.getByRole('button', {name: 'Class PDF'});
+
+  fireEvent.changeText(
+    screen.getByLabelText('Note for Eight 2 · 3'),
+    'last flick',
+  );
+  fireEvent.press(pdfButton);
+
+  const layout = await screen.findByLabelText('Page layout', {
+    includeHiddenElements: true,
+  });
+  expect(layout.props.getHtml().includes('last flick')).toBe(true);
+});

@@ -4,11 +4,12 @@ import {createElement, useImperativeHandle} from 'react';
 export function createFakeHtmlView() {
   const handle = {postMessage: jest.fn(), requestFocus: jest.fn()};
 
-  function HtmlView({ref, label, isHidden, onMessage}) {
+  function HtmlView({ref, html, label, isHidden, onMessage}) {
     useImperativeHandle(ref, () => handle, []);
     return createElement('HtmlView', {
       'aria-label': label,
       'aria-hidden': isHidden,
+      getHtml: () => html,
       onMessage,
     });
   }

@@ -1,6 +1,5 @@
 import throttle from 'lodash/throttle';
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import useAppState from 'react-native-appstate-hook';
 import {saveCountNotes} from '../../../core/countNotes';
 import type {CountNote} from '../../../domain/routine/types';
 import {
@@ -10,6 +9,7 @@ import {
 import {createNoteAt, findNotesAt} from '../../../domain/workbook/sheet/notes';
 import {useAppStore} from '../../../hooks/useStore';
 import {useServices} from '../../../services/ServicesContext';
+import {useFlushOnLeave} from '../useFlushOnLeave';
 
 /** Each save rewrites the routine, so keystrokes are batched. */
 const SAVE_INTERVAL_MS = 500;
@@ -41,7 +41,7 @@ export function useNoteEditor(routineId: string): NoteEditorState {
     [routineId, store],
   );
   useEffect(() => saveNote.flush, [saveNote]);
-  useAppState({onChange: saveNote.flush});
+  useFlushOnLeave(saveNote);
 
   const openPosition = useCallback(
     (position: SheetPosition) => {

@@ -1,7 +1,6 @@
 import {useEffect, useRef, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
-import useAppState from 'react-native-appstate-hook';
 import {getFileName, writeMediaFile} from '../../../core/media';
 import {describeMediaError} from '../../../core/media/describeMediaError';
 import type {AppThunk} from '../../../core/store';
@@ -12,6 +11,7 @@ import type {
 } from '../../../domain/workbook/notes/messages';
 import {useAppStore} from '../../../hooks/useStore';
 import {showToast} from '../../../utils/toast';
+import {useFlushOnLeave} from '../useFlushOnLeave';
 import type {EditorPageHandle} from './EditorPage';
 
 /** Stores a picture and resolves to its path, or to null when cancelled. */
@@ -38,7 +38,7 @@ export function useNotesEditor(routineId: string): NotesEditor {
   const [draft] = useState(() => new NotesDraft(store, routineId));
 
   useEffect(() => () => draft.close(), [draft]);
-  useAppState({onChange: () => draft.flush()});
+  useFlushOnLeave(draft);
 
   function sendMessage(message: HostMessage): void {
     pageRef.current?.sendMessage(message);
