@@ -18,9 +18,16 @@ const HIDDEN_STYLE: CSSProperties = {...VISIBLE_STYLE, visibility: 'hidden'};
 
 const MODAL_POLL_INTERVAL_MS = 50;
 
-/** react-native-web's modal holds on to focus while it fades out. */
+/**
+ * react-native-web's modal traps focus while it fades out, and returns it to
+ * its opener just after unmounting, so this waits one interval longer.
+ */
 async function waitForModalsToClose(): Promise<void> {
-  while (document.querySelector('[aria-modal]')) {
+  const hasModal = (): boolean =>
+    document.querySelector('[aria-modal]') !== null;
+  let wasModalOpen = hasModal();
+  while (wasModalOpen) {
+    wasModalOpen = hasModal();
     await new Promise(resolve => setTimeout(resolve, MODAL_POLL_INTERVAL_MS));
   }
 }

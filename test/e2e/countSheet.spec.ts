@@ -4,8 +4,18 @@ import {createSection} from '../../src/domain/count/section';
 import {buildCountNote} from '../support/classRoutine';
 import {buildMove, buildRoutine} from '../support/records';
 import {findAccessibilityViolations} from './support/accessibility';
-import {getButton, getVisibleText, launchApp} from './support/app';
-import {getCell, getNoteField, openCountSheet} from './support/countSheet';
+import {
+  getButton,
+  getVisibleText,
+  launchApp,
+  waitForSheetToClose,
+} from './support/app';
+import {
+  getCell,
+  getNoteField,
+  openCountSheet,
+  typeNote,
+} from './support/countSheet';
 import {printHtml, readPdfPages, shareDocument} from './support/pdf';
 import {expect, test} from './support/test';
 
@@ -48,13 +58,14 @@ test('a teacher writes counts to the music and prints them', async ({
     .getByRole('textbox', {name: 'Track 1'})
     .pressSequentially('Front row');
   await getButton(page, 'Done').click();
+  await waitForSheetToClose(page);
   await page.getByRole('switch', {name: 'Loop Eight 1'}).click();
   await getCell(page, 1, 8).click();
-  await page.keyboard.type('prep');
+  await typeNote(page, 'prep');
   await getButton(page, 'Next').click();
-  await page.keyboard.type('kick');
+  await typeNote(page, 'kick');
   await page.getByRole('radio', {name: '1&'}).click();
-  await page.keyboard.type('flick');
+  await typeNote(page, 'flick');
   await expect(getButton(page, 'Pause')).toBeVisible();
   await getButton(page, 'Class PDF').click();
 
@@ -76,7 +87,7 @@ test('typing continues at the end of an existing note', async ({page}) => {
   );
 
   await getCell(page, 1, 1).click();
-  await page.keyboard.type(' left');
+  await typeNote(page, ' left');
 
   await expect(getNoteField(page)).toHaveValue('step left');
   expect(await findAccessibilityViolations(page)).toEqual([]);

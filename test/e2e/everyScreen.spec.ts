@@ -6,6 +6,7 @@ import {
   restartApp,
   setConditions,
   waitForTabs,
+  waitForSheetToClose,
 } from './support/app';
 import {getField} from './support/capture';
 import {getMediaFixturePath} from './support/fixturePaths';
@@ -95,7 +96,7 @@ test('no screen of the sample library has a serious accessibility violation', as
     await visitScreens(page, async (screenName, readyElement) => {
       await readyElement.waitFor();
       // A sheet that is still fading out would fail the contrast rule.
-      await expect(page.locator('[aria-modal]')).toHaveCount(0);
+      await waitForSheetToClose(page);
       const violations = await findAccessibilityViolations(page);
       expect.soft(violations, screenName).toEqual([]);
     });

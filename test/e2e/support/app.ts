@@ -34,6 +34,11 @@ export function waitForTabs(page: Page): Promise<void> {
   return page.getByRole('tab', {name: 'Library'}).waitFor({timeout: 60_000});
 }
 
+/** In the browser, a sheet traps focus until it has faded out. */
+export function waitForSheetToClose(page: Page): Promise<void> {
+  return page.locator('[aria-modal]').first().waitFor({state: 'detached'});
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', {name, exact: true}).click();
 }

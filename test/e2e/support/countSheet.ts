@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {getButton, openTab} from './app';
 import {openTimeline} from './routines';
 
@@ -8,6 +8,12 @@ export function getCell(page: Page, eight: number, count: number): Locator {
 
 export function getNoteField(page: Page): Locator {
   return page.getByRole('textbox', {name: /^Note for/});
+}
+
+/** Types without clicking the field, so the app has to focus it. */
+export async function typeNote(page: Page, text: string): Promise<void> {
+  await expect(getNoteField(page)).toBeFocused();
+  await page.keyboard.type(text);
 }
 
 export async function openCountSheet(
